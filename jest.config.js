@@ -1,0 +1,28 @@
+// A zone with daylight-saving time, so that date tests cover both offsets.
+process.env.TZ = 'America/New_York';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  '@noble',
+  'lucide-react-native',
+  'mobx',
+  'p-map',
+  'p-timeout',
+  'pretty-bytes',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/e2e/'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+  ],
+  testTimeout: 60_000,
+};

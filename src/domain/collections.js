@@ -1,0 +1,23 @@
+/** Appends `value` to the array that `map` holds under `key`. */
+export function appendToMap(map, key, value) {
+  const values = map.get(key);
+  if (values) {
+    values.push(value);
+  } else {
+    map.set(key, [value]);
+  }
+}
+
+/** Splits `items` into consecutive arrays of at most `chunkSize` items. */
+export function splitIntoChunks(items, chunkSize) {
+  const chunks = [];
+  for (let start = 0; start < items.length; start += chunkSize) {
+    chunks.push(items.slice(start, start + chunkSize));
+  }
+  return chunks;
+}
+
+/** @param {import('./model').PhotoAsset[]} assets */
+export function sumSizeBytes(assets) {
+  return assets.reduce((total, asset) => total + asset.sizeBytes, 0);
+}

@@ -1,0 +1,24 @@
+import { MediaLibraryError } from './MediaLibraryError';
+
+/** @param {import('@/services/interfaces').PermissionStatus | null} status */
+export function isPermissionGranted(status) {
+  return status === 'full' || status === 'partial';
+}
+
+/**
+ * Revoked access looks like an empty library, so callers check the permission
+ * before they conclude anything from an absent asset.
+ *
+ * @returns {Promise<'full' | 'partial'>}
+ * @throws {MediaLibraryError} With the code `permissionDenied`.
+ */
+export async function requirePermission(mediaLibrary) {
+  const status = await mediaLibrary.getPermissionStatus();
+  if (!isPermissionGranted(status)) {
+    throw new MediaLibraryError(
+      'permissionDenied',
+      `Photo permission status is ${status}`,
+    );
+  }
+  return status;
+}
