@@ -21,3 +21,16 @@ export function splitIntoChunks(items, chunkSize) {
 export function sumSizeBytes(assets) {
   return assets.reduce((total, asset) => total + asset.sizeBytes, 0);
 }
+
+/** Returns a copy of `items` with `item` removed if present, else appended. */
+export function toggleItem(items, item) {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
+
+export function areSetsEqual(first, second) {
+  return (
+    first.size === second.size && [...first].every(item => second.has(item))
+  );
+}

@@ -9,10 +9,12 @@ export function isPermissionGranted(status) {
  * Revoked access looks like an empty library, so callers check the permission
  * before they conclude anything from an absent asset.
  *
- * @returns {Promise<'full' | 'partial'>}
+ * @param {import('@/services/interfaces').MediaLibrary} mediaLibrary
+ * @param {'full' | 'partial'} [earlierScope] The result of an earlier check.
+ * @returns {Promise<'full' | 'partial'>} The narrower of the two scopes.
  * @throws {MediaLibraryError} With the code `permissionDenied`.
  */
-export async function requirePermission(mediaLibrary) {
+export async function requirePermission(mediaLibrary, earlierScope = 'full') {
   const status = await mediaLibrary.getPermissionStatus();
   if (!isPermissionGranted(status)) {
     throw new MediaLibraryError(
@@ -20,5 +22,5 @@ export async function requirePermission(mediaLibrary) {
       `Photo permission status is ${status}`,
     );
   }
-  return status;
+  return earlierScope === 'partial' ? 'partial' : status;
 }

@@ -1,0 +1,79 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { MediaLibraryError } from '@/domain/MediaLibraryError';
+
+// A native hash reports no progress and cannot be cancelled.
+export const MAX_NATIVE_HASH_BYTES = 200_000_000;
+export const CHUNK_BYTES = 4 * 1024 * 1024;
+// Hermes hashes about 2.4 MB/s, so one slice takes about 14 ms.
+const SLICE_BYTES = 32 * 1024;
+export const SAMPLE_BYTES = 4096;
+
+async function hashInChunks(asset, { mediaLibrary, scheduler, onBytesHashed }) {
+  const hash = sha256.create();
+  let offset = 0;
+  let chunk;
+  do {
+    chunk = await mediaLibrary.readBytes(asset, offset, CHUNK_BYTES);
+    for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
+      const slice = chunk.subarray(start, start + SLICE_BYTES);
+      hash.update(slice);
+      onBytesHashed?.(slice.length);
+      await scheduler.checkpoint();
+    }
+    offset += chunk.length;
+  } while (chunk.length === CHUNK_BYTES);
+
+  // Two different files that are both read short could share a digest.
+  if (offset !== asset.sizeBytes) {
+    throw new MediaLibraryError(
+      'unreadable',
+      `hashInChunks: read ${offset} bytes, expected sizeBytes ${asset.sizeBytes} of asset ${asset.id}`,
+    );
+  }
+  return bytesToHex(hash.digest());
+}
+
+async function computeSha256(asset, context) {
+  if (asset.sizeBytes > MAX_NATIVE_HASH_BYTES) {
+    return hashInChunks(asset, context);
+  }
+  try {
+    const digest = await context.mediaLibrary.hashAsset(asset);
+    context.onBytesHashed?.(asset.sizeBytes);
+    return digest;
+  } catch (error) {
+    if (error.code !== 'unreadable') throw error;
+    return hashInChunks(asset, context);
+  }
+}
+
+async function computeSampleHash(asset, { mediaLibrary }) {
+  const offset = Math.floor(asset.sizeBytes / 2);
+  return bytesToHex(
+    sha256(await mediaLibrary.readBytes(asset, offset, SAMPLE_BYTES)),
+  );
+}
+
+async function getCachedDigest(asset, fieldName, compute, context) {
+  const cachedDigest = context.fingerprints.get(asset)?.[fieldName];
+  if (cachedDigest) return cachedDigest;
+  const digest = await compute(asset, context);
+  context.fingerprints.update(asset, { [fieldName]: digest });
+  return digest;
+}
+
+/**
+ * Returns the hex SHA-256 of the whole file, through the fingerprint cache.
+ *
+ * @param {import('@/domain/model').PhotoAsset} asset
+ * @param {{ mediaLibrary, fingerprints, scheduler, onBytesHashed? }} context
+ */
+export function getSha256(asset, context) {
+  return getCachedDigest(asset, 'sha256', computeSha256, context);
+}
+
+/** Returns the digest of 4 KB from the middle of the file, through the cache. */
+export function getSampleHash(asset, context) {
+  return getCachedDigest(asset, 'sampleHash', computeSampleHash, context);
+}
