@@ -4,7 +4,7 @@ const { withAppBuildGradle, withDangerousMod } = require('expo/config-plugins');
 
 // From `signingConfigs {` to the line that gives `release` the debug key.
 const TEMPLATE_SIGNING_PATTERN =
-  /signingConfigs \{.*?release \{.*?signingConfig signingConfigs\.debug/s;
+  /signingConfigs \{.*?release \{.*?signingConfig[ =]+signingConfigs\.debug/s;
 
 const RELEASE_SIGNING = `signingConfigs {
         release {
@@ -17,7 +17,7 @@ const RELEASE_SIGNING = `signingConfigs {
     }
     buildTypes {
         release {
-            signingConfig signingConfigs.release`;
+            signingConfig = signingConfigs.release`;
 
 const SIGNING_CHECK = `
 def missingSigningProperties = [

@@ -21,7 +21,6 @@ const LIGHT_PALETTE = {
   checkMark: INK,
 };
 const DARK_PALETTE = { ...LIGHT_PALETTE, shadow: 'none' };
-const ON_GREEN_PALETTE = { ...LIGHT_PALETTE, stamp: INK, checkMark: GREEN };
 const MASK_PALETTE = {
   outline: 'black',
   shadow: 'none',
@@ -36,7 +35,7 @@ const MASK_PALETTE = {
 
 // Android guarantees only a central circle: 66 of 108 dp in an adaptive icon,
 // and 192 dp on the splash screen.
-const ADAPTIVE_ICON_SCALE = 0.61;
+const ADAPTIVE_ICON_SCALE = 0.57;
 const SPLASH_SCALE = 0.95;
 
 function renderImage(options) {
@@ -65,7 +64,7 @@ async function renderAlphaMask(scale) {
 async function generateIcons() {
   const imagesByFilename = {
     'icon.png': renderImage({
-      palette: ON_GREEN_PALETTE,
+      palette: LIGHT_PALETTE,
       scale: 1,
       background: GREEN,
     }).removeAlpha(),
@@ -76,7 +75,7 @@ async function generateIcons() {
       background: 'black',
     }),
     'icon-foreground.png': renderImage({
-      palette: ON_GREEN_PALETTE,
+      palette: LIGHT_PALETTE,
       scale: ADAPTIVE_ICON_SCALE,
     }),
     'icon-monochrome.png': await renderAlphaMask(ADAPTIVE_ICON_SCALE),

@@ -43,7 +43,7 @@ function drawIllustration({ palette, scale, background = 'none' }) {
     <svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}">
       <rect width="100%" height="100%" fill="${background}"/>
       <g transform="translate(${center} ${center}) scale(${scale})">
-        <g transform="translate(-105 -25) rotate(-14) scale(0.88)">${drawPrint(copyPalette)}</g>
+        <g transform="translate(-120 14) rotate(-13) scale(0.84)">${drawPrint(copyPalette)}</g>
         <g transform="translate(50 -20) rotate(4)">${drawPrint(palette)}</g>
         <g transform="translate(255 215) rotate(-8)">${drawStamp(palette)}</g>
       </g>
