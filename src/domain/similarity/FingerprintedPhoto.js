@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { computeTexture } from './lumaGrid';
 
 // Phone screens are 18:9 or taller, and narrower than any camera's output.
@@ -20,7 +21,7 @@ export class FingerprintedPhoto {
 
   /** Computed on first use, because most photos never reach verification. */
   get texture() {
-    this.cachedTexture ??= computeTexture(this.lumaGrid);
+    this.cachedTexture ??= computeTexture(toByteArray(this.lumaGrid));
     return this.cachedTexture;
   }
 
@@ -37,10 +38,6 @@ export class FingerprintedPhoto {
 
   /** Two such pictures can differ in text that a thumbnail does not resolve. */
   get isDocumentImage() {
-    return (
-      this.isScreenshot ||
-      this.hasDocumentPixels ||
-      this.texture.hasUniformBackground
-    );
+    return this.isScreenshot || this.hasDocumentPixels;
   }
 }

@@ -2,6 +2,7 @@ const MAX_CHANNEL_VALUE = 255;
 
 /** Returns a channel value as it appears on a white background. */
 export function blendWithWhite(value, alpha) {
+  if (alpha === MAX_CHANNEL_VALUE) return value;
   return Math.round(
     MAX_CHANNEL_VALUE -
       ((MAX_CHANNEL_VALUE - value) * alpha) / MAX_CHANNEL_VALUE,
@@ -20,9 +21,7 @@ function buildSummedAreaTable({ width, height, data }) {
       const luma =
         (77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2]) >>
         8;
-      const alpha = data[offset + 3];
-      rowSum +=
-        alpha === MAX_CHANNEL_VALUE ? luma : blendWithWhite(luma, alpha);
+      rowSum += blendWithWhite(luma, data[offset + 3]);
       sums[y * stride + x] = sums[(y - 1) * stride + x] + rowSum;
     }
   }

@@ -48,14 +48,30 @@ function isPaperPixel(pixel, whitePoint) {
   );
 }
 
-/**
- * True when much of the picture's centre looks like paper, in any light.
- *
- * @param {import('@/services/interfaces').Thumbnail} thumbnail
- */
-export function hasDocumentPixels(thumbnail) {
+function hasPaperInCenter(thumbnail) {
   const pixels = getCentralPixels(thumbnail);
   const whitePoint = estimateWhitePoint(pixels);
   const paperPixels = pixels.filter(pixel => isPaperPixel(pixel, whitePoint));
   return paperPixels.length >= pixels.length * MIN_PAPER_PIXEL_FRACTION;
+}
+
+/** True when half of the cells lie within three adjacent luma values. */
+function hasUniformBackground(cells) {
+  const histogram = new Uint16Array(256);
+  for (const luma of cells) histogram[luma] += 1;
+  for (let luma = 1; luma < histogram.length - 1; luma++) {
+    const count = histogram[luma - 1] + histogram[luma] + histogram[luma + 1];
+    if (count * 2 >= cells.length) return true;
+  }
+  return false;
+}
+
+/**
+ * True when the picture looks like a sheet of paper or a rendered page.
+ *
+ * @param {import('@/services/interfaces').Thumbnail} thumbnail
+ * @param {Uint8Array} lumaCells The thumbnail's luma grid.
+ */
+export function hasDocumentPixels(thumbnail, lumaCells) {
+  return hasUniformBackground(lumaCells) || hasPaperInCenter(thumbnail);
 }

@@ -2,6 +2,7 @@ import { MAX_DISTANCE_BY_STRICTNESS } from './dHash';
 import { fingerprintAssets } from './fingerprintAssets';
 import { groupPhotos } from './groupPhotos';
 import { HammingIndex } from './HammingIndex';
+import { verifyMatch } from './verifyMatch';
 
 /** @typedef {import('@/domain/model').PhotoAsset} PhotoAsset */
 /** @typedef {import('@/domain/model').FileFingerprint} FileFingerprint */
@@ -60,8 +61,14 @@ export async function findSimilarGroups(options) {
     capacity: photos.length,
     maxDistance: MAX_DISTANCE_BY_STRICTNESS[strictness],
   });
+  const photoGroups = await groupPhotos({
+    photos,
+    index,
+    verifyMatch,
+    scheduler,
+  });
   const groups = [];
-  for (const members of await groupPhotos({ photos, index, scheduler })) {
+  for (const members of photoGroups) {
     groups.push(await buildSimilarGroup(members, scheduler));
   }
   return groups;

@@ -2,16 +2,15 @@ import { appendToMap } from '@/domain/collections';
 import { compareBestFirst } from '@/domain/selection/bestCopy';
 import { parseDHash } from './dHash';
 import { sortInSlices } from './sortInSlices';
-import { verifyMatch } from './verifyMatch';
 
 /** @typedef {import('./FingerprintedPhoto').FingerprintedPhoto} Photo */
 
 // Screenshots of one app have nearly equal hashes. Without these limits each
 // would be verified against all the others.
 const MAX_MATCH_COUNT = 64;
-const MAX_VERIFICATION_COUNT = 8;
+export const MAX_VERIFICATION_COUNT = 8;
 
-function findClosestVerifiedPhoto(photo, matches) {
+function findClosestVerifiedPhoto(photo, matches, verifyMatch) {
   return matches
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_VERIFICATION_COUNT)
@@ -26,10 +25,11 @@ function findClosestVerifiedPhoto(photo, matches) {
  * @param {object} options
  * @param {Photo[]} options.photos
  * @param {import('./HammingIndex').HammingIndex<Photo>} options.index Empty.
+ * @param {(bestPhoto: Photo, photo: Photo) => boolean} options.verifyMatch
  * @param {import('@/domain/Scheduler').Scheduler} options.scheduler
  * @returns {Promise<Photo[][]>} Groups of at least two, in best-copy order.
  */
-export async function groupPhotos({ photos, index, scheduler }) {
+export async function groupPhotos({ photos, index, verifyMatch, scheduler }) {
   const sortedPhotos = await sortInSlices(
     photos,
     (first, second) => compareBestFirst(first.asset, second.asset),
@@ -40,7 +40,7 @@ export async function groupPhotos({ photos, index, scheduler }) {
     if (scheduler.isYieldDue()) await scheduler.checkpoint();
     const hash = parseDHash(photo.dHash);
     const matches = index.findMatches(hash, MAX_MATCH_COUNT);
-    const bestPhoto = findClosestVerifiedPhoto(photo, matches);
+    const bestPhoto = findClosestVerifiedPhoto(photo, matches, verifyMatch);
     if (bestPhoto) {
       appendToMap(copiesByBestPhoto, bestPhoto, photo);
     } else {

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { MediaLibraryError } from '@/domain/MediaLibraryError';
 import { computeDHash } from './dHash';
 import { hasDocumentPixels } from './documentPixels';
@@ -32,10 +33,11 @@ export function computeVisualFingerprint(thumbnail) {
     );
   }
   const lumaImage = new LumaImage(thumbnail);
+  const lumaCells = computeLumaGrid(lumaImage);
   return {
     dHash: computeDHash(lumaImage),
-    lumaGrid: computeLumaGrid(lumaImage),
-    hasDocumentPixels: hasDocumentPixels(thumbnail),
+    lumaGrid: fromByteArray(lumaCells),
+    hasDocumentPixels: hasDocumentPixels(thumbnail, lumaCells),
   };
 }
 
