@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import { createUseStyles, getDividedRow } from '@/theme';
+
+export const useStyles = createUseStyles(({ colors }) => ({
+  row: getDividedRow(colors),
+}));

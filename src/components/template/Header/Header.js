@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Caption, Column, Row, Text } from '@/components/atoms';
+import { IconButton } from '@/components/molecules';
+import { useStyles } from './styles';
+
+/** `title` is a string or an element. `detail` is a short caption; `children` are controls. */
+export function Header({ title, detail, onBack, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Row gap="xs" style={styles.content}>
+        {onBack && (
+          <IconButton
+            icon="arrowLeft"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        {onClose && (
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        )}
+        <Row
+          canWrap
+          style={[styles.titles, !onBack && !onClose && styles.titlesAtEdge]}
+        >
+          <Column isFlexible>
+            {typeof title === 'string' ? (
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </Column>
+          {detail && <Caption>{detail}</Caption>}
+        </Row>
+        {children}
+      </Row>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './Header/Header';
+export * from './Screen/Screen';

@@ -1,0 +1,3 @@
+export * from './layout';
+export * from './ThemeProvider';
+export * from './typography';
