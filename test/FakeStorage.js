@@ -2,6 +2,8 @@
 export class FakeStorage {
   /** Makes `set` throw, as MMKV does on a full disk. */
   isFull = false;
+  /** @type {RegExp | null} Makes `set` throw for the matching keys only. */
+  failingKeyPattern = null;
 
   /** @param {Iterable<[string, string]>} [entries] */
   constructor(entries = []) {
@@ -13,7 +15,7 @@ export class FakeStorage {
   }
 
   set(key, value) {
-    if (this.isFull) {
+    if (this.isFull || this.failingKeyPattern?.test(key)) {
       throw new Error(`set: no disk space for key ${key}`);
     }
     this.values.set(key, value);

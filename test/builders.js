@@ -1,3 +1,5 @@
+import { buildThumbnail } from './thumbnails';
+
 const DEFAULT_TIME = '2026-03-03T12:00:00.000Z';
 
 /** @returns {import('@/domain/model').PhotoAsset} */
@@ -55,6 +57,19 @@ export function buildCopies(name, copyCount, fields = {}) {
       ...fields,
     }),
   );
+}
+
+/**
+ * Returns `buildFile` fields for one version of a picture. The versions of one
+ * `seed` are similar, and the widest is the best.
+ */
+export function buildPictureFields(seed, width) {
+  return {
+    thumbnail: buildThumbnail(seed),
+    width,
+    height: width,
+    sizeBytes: width,
+  };
 }
 
 let nextIdNumber = 1;

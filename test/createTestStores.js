@@ -79,10 +79,55 @@ export function getAllSelectedIds(app) {
     .sort();
 }
 
+/** Taps the checkbox of each file. Returns the last tap's refusal, or null. */
+export function toggleAssets(app, assetIds, kind = 'identical') {
+  return assetIds
+    .map(id => app.selection.toggle(findGroup(app, id, kind), id))
+    .pop();
+}
+
+/** Returns the ids of the files that exist in the library, sorted. */
+export function getLibraryIds(app) {
+  return [...app.mediaLibrary.files.keys()].sort();
+}
+
+/** Runs `callback` while each deletion dialog is open, then gives `response`. */
+export function interceptDialog(app, callback, response = 'confirmed') {
+  app.mediaLibrary.respondToDeletionRequest = async assets => {
+    await callback(assets);
+    return response;
+  };
+}
+
+/** Awaits `callback`, with the call's arguments, before each call of a library method. */
+export function interceptLibraryCall({ mediaLibrary }, methodName, callback) {
+  const method = mediaLibrary[methodName].bind(mediaLibrary);
+  mediaLibrary[methodName] = async (...parameters) => {
+    await callback(...parameters);
+    return method(...parameters);
+  };
+}
+
+/** Stands in for a call that never returns. */
+export function waitForever() {
+  return new Promise(() => {});
+}
+
 /** Opens Review and taps Delete. */
 export async function reviewAndDelete(app) {
   await app.review.open();
   await app.deletion.deleteReviewed();
+}
+
+/** Taps Delete, and resolves once a dialog is open that never responds. */
+export function openUnansweredDialog(app) {
+  return new Promise(resolve => {
+    interceptDialog(app, () => {
+      resolve();
+      return waitForever();
+    });
+    reviewAndDelete(app);
+  });
 }
 
 /** Returns `status` or `status:reason` of each file on Outcome, by asset id. */
