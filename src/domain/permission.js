@@ -24,3 +24,21 @@ export async function requirePermission(mediaLibrary, earlierScope = 'full') {
   }
   return earlierScope === 'partial' ? 'partial' : status;
 }
+
+/**
+ * Rejects when access was removed, or narrowed from full to partial. A scan that
+ * went on would cover less of the library than the user started it for.
+ *
+ * @param {import('@/services/interfaces').MediaLibrary} mediaLibrary
+ * @param {'full' | 'partial'} expectedScope
+ * @throws {MediaLibraryError} With the code `permissionDenied`.
+ */
+export async function requireAccessScope(mediaLibrary, expectedScope) {
+  const scope = await requirePermission(mediaLibrary, expectedScope);
+  if (scope !== expectedScope) {
+    throw new MediaLibraryError(
+      'permissionDenied',
+      `Photo access scope is ${scope}, expected ${expectedScope}`,
+    );
+  }
+}

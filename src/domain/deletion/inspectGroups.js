@@ -1,6 +1,6 @@
 import { MediaLibraryError } from '@/domain/MediaLibraryError';
 import { requirePermission } from '@/domain/permission';
-import { getSha256 } from '@/domain/scan/checksum';
+import { computeDigest, getCachedDigest } from '@/domain/scan/checksum';
 
 /**
  * How a file compares with what the scan saw. An absent file is `missing`
@@ -25,9 +25,10 @@ async function compareContent(asset, stat, expectedSha256, context) {
     modifiedAt: stat.modifiedAt,
   };
   try {
-    return (await getSha256(currentAsset, context)) === expectedSha256
-      ? 'unchanged'
-      : 'changed';
+    const digest =
+      getCachedDigest(currentAsset, 'sha256', context) ??
+      (await computeDigest(currentAsset, 'sha256', context));
+    return digest === expectedSha256 ? 'unchanged' : 'changed';
   } catch (error) {
     if (!(error instanceof MediaLibraryError) || error.code === 'timeout')
       throw error;

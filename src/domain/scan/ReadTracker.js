@@ -1,5 +1,5 @@
 import { MediaLibraryError } from '@/domain/MediaLibraryError';
-import { requirePermission } from '@/domain/permission';
+import { requireAccessScope } from '@/domain/permission';
 import { ScanError } from './ScanError';
 
 // Native reads share a queue, so one call that never returns times out every
@@ -14,8 +14,13 @@ export class ReadTracker {
   failureCount = 0;
   consecutiveTimeoutCount = 0;
 
-  constructor(mediaLibrary) {
+  /**
+   * @param {import('@/services/interfaces').MediaLibrary} mediaLibrary
+   * @param {'full' | 'partial'} [accessScope] The scope that the scan needs.
+   */
+  constructor(mediaLibrary, accessScope = 'partial') {
     this.mediaLibrary = mediaLibrary;
+    this.accessScope = accessScope;
   }
 
   /** Keeps the first reason when several phases skip one file. */
@@ -53,7 +58,7 @@ export class ReadTracker {
     } catch (error) {
       if (!(error instanceof MediaLibraryError)) throw error;
       // Revoked access surfaces as an ordinary read error.
-      await requirePermission(this.mediaLibrary);
+      await requireAccessScope(this.mediaLibrary, this.accessScope);
       this.recordFailure(asset, error.code);
       return null;
     }

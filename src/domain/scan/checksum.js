@@ -55,25 +55,35 @@ async function computeSampleHash(asset, { mediaLibrary }) {
   );
 }
 
-async function getCachedDigest(asset, fieldName, compute, context) {
-  const cachedDigest = context.fingerprints.get(asset)?.[fieldName];
-  if (cachedDigest) return cachedDigest;
-  const digest = await compute(asset, context);
-  context.fingerprints.update(asset, { [fieldName]: digest });
-  return digest;
+const DIGEST_FUNCTIONS = {
+  sha256: computeSha256,
+  sampleHash: computeSampleHash,
+};
+
+/**
+ * `sha256` covers the whole file, and `sampleHash` 4 KB from its middle.
+ *
+ * @typedef {keyof typeof DIGEST_FUNCTIONS} DigestName
+ */
+
+/**
+ * @param {import('@/domain/model').PhotoAsset} asset
+ * @param {DigestName} digestName
+ * @returns {string | null} Null when the cache has no current digest.
+ */
+export function getCachedDigest(asset, digestName, { fingerprints }) {
+  return fingerprints.get(asset)?.[digestName] ?? null;
 }
 
 /**
- * Returns the hex SHA-256 of the whole file, through the fingerprint cache.
+ * Reads the file, and caches and returns its hex digest.
  *
  * @param {import('@/domain/model').PhotoAsset} asset
+ * @param {DigestName} digestName
  * @param {{ mediaLibrary, fingerprints, scheduler, onBytesHashed? }} context
  */
-export function getSha256(asset, context) {
-  return getCachedDigest(asset, 'sha256', computeSha256, context);
-}
-
-/** Returns the digest of 4 KB from the middle of the file, through the cache. */
-export function getSampleHash(asset, context) {
-  return getCachedDigest(asset, 'sampleHash', computeSampleHash, context);
+export async function computeDigest(asset, digestName, context) {
+  const digest = await DIGEST_FUNCTIONS[digestName](asset, context);
+  context.fingerprints.update(asset, { [digestName]: digest });
+  return digest;
 }

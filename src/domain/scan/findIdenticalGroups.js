@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import { appendToMap } from '@/domain/collections';
 import { compareBestFirst } from '@/domain/selection/bestCopy';
-import { getSampleHash, getSha256 } from './checksum';
+import { computeDigest, getCachedDigest } from './checksum';
 
 // Uncompressed RAW files of one camera all share a size above this.
 export const SAMPLING_THRESHOLD_BYTES = 8_000_000;
@@ -14,14 +14,25 @@ function needsSampling(asset) {
   return asset.sizeBytes > SAMPLING_THRESHOLD_BYTES;
 }
 
+/** Resolves null when the asset is skipped. */
+async function getDigest(asset, digestName, context) {
+  const { readTracker } = context;
+  const cachedDigest = getCachedDigest(asset, digestName, context);
+  if (cachedDigest === null) {
+    return readTracker.readOrSkip(asset, () =>
+      computeDigest(asset, digestName, context),
+    );
+  }
+  readTracker.recordSuccess();
+  return cachedDigest;
+}
+
 /** Returns the sets of two or more assets that share a size and a digest. */
-async function groupByDigest(assets, getDigest, context, onAssetProcessed) {
+async function groupByDigest(assets, digestName, context, onAssetProcessed) {
   const membersByKey = new Map();
   const processAsset = async asset => {
     await context.scheduler.checkpoint();
-    const digest = await context.readTracker.readOrSkip(asset, () =>
-      getDigest(asset, context),
-    );
+    const digest = await getDigest(asset, digestName, context);
     if (digest !== null) {
       appendToMap(membersByKey, `${digest}:${asset.sizeBytes}`, asset);
     }
@@ -53,7 +64,7 @@ export async function findIdenticalGroups(candidates, context) {
   const { onProgress } = context;
   const sampleGroups = await groupByDigest(
     candidates.filter(needsSampling),
-    getSampleHash,
+    'sampleHash',
     context,
     currentAsset => onProgress({ currentAsset }),
   );
@@ -63,7 +74,7 @@ export async function findIdenticalGroups(candidates, context) {
 
   let processedCount = candidates.length - assetsToHash.length;
   onProgress({ processedCount });
-  return groupByDigest(assetsToHash, getSha256, context, currentAsset => {
+  return groupByDigest(assetsToHash, 'sha256', context, currentAsset => {
     processedCount += 1;
     onProgress({ processedCount, currentAsset });
   });

@@ -1,4 +1,4 @@
-import { requirePermission } from '@/domain/permission';
+import { requireAccessScope, requirePermission } from '@/domain/permission';
 
 /**
  * Lists the library with each id once. A repeated asset would otherwise be
@@ -10,17 +10,17 @@ import { requirePermission } from '@/domain/permission';
  * }>}
  */
 export async function listLibrary({ mediaLibrary, scheduler, onProgress }) {
-  const initialScope = await requirePermission(mediaLibrary);
+  const accessScope = await requirePermission(mediaLibrary);
   const listedAssets = await mediaLibrary
     .listAssets({
       signal: scheduler.signal,
       onProgress: listedCount => onProgress?.({ listedCount }),
     })
     .catch(async error => {
-      await requirePermission(mediaLibrary);
+      await requireAccessScope(mediaLibrary, accessScope);
       throw error;
     });
-  const accessScope = await requirePermission(mediaLibrary, initialScope);
+  await requireAccessScope(mediaLibrary, accessScope);
 
   const assetsById = new Map();
   await scheduler.forEach(listedAssets, asset =>

@@ -1,4 +1,4 @@
-import { requirePermission } from '@/domain/permission';
+import { requireAccessScope } from '@/domain/permission';
 import { measureUsage } from '@/domain/reports/storageUsage';
 import { createGroup } from '@/domain/results/createGroup';
 import { ScanResults } from '@/domain/results/ScanResults';
@@ -115,7 +115,12 @@ export async function runScan(
   scan,
   { mediaLibrary, fingerprints, createId, scheduler, onProgress },
 ) {
-  const readTracker = new ReadTracker(mediaLibrary);
+  const { assetsById, accessScope } = await listLibrary({
+    mediaLibrary,
+    scheduler,
+    onProgress,
+  });
+  const readTracker = new ReadTracker(mediaLibrary, accessScope);
   const results = new ScanResults();
   const context = {
     scan,
@@ -132,9 +137,8 @@ export async function runScan(
       members,
     );
 
-  const listing = await listLibrary(context);
   const { assets, filesScanned } = await filterAssets(
-    listing.assetsById,
+    assetsById,
     scan.filter,
     context,
   );
@@ -145,15 +149,12 @@ export async function runScan(
   results.usage = await measureUsage(assets, scheduler);
   results.skippedFiles = [...readTracker.skippedFilesById.values()];
 
-  const accessScope = await requirePermission(
-    mediaLibrary,
-    listing.accessScope,
-  );
+  await requireAccessScope(mediaLibrary, accessScope);
   readTracker.assertAnyReadSucceeded();
   return {
     results,
     accessScope,
     filesScanned,
-    listedAssetsById: listing.assetsById,
+    listedAssetsById: assetsById,
   };
 }
