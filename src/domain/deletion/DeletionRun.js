@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@/domain/collections';
 import { filterPlan } from './deletionPlan';
-import { getRequestResult } from './getRequestResult';
+import { getRequestResult, getUnconfirmedResult } from './getRequestResult';
 import { inspectGroups } from './inspectGroups';
 import { getDeletableAssets, verifyPlan } from './verifyPlan';
 
@@ -86,20 +86,26 @@ export class DeletionRun {
     const isDeclined = this.attempt.openRequest?.response === 'declined';
     try {
       await this.settleOpenRequest();
+      // On a full phone, a later batch can be sent without a saved record.
+      await this.inspectOwningGroups(this.getUnsettledIds());
     } catch (error) {
       // A decline deletes nothing, so it needs no proof from the library.
       if (!isDeclined) throw error;
       this.attempt.openRequest = null;
     }
-    const settledIds = new Set(
-      this.attempt.results.map(result => result.assetId),
-    );
-    const unsentResult = isDeclined
-      ? { status: 'declined', reason: null }
-      : { status: 'failed', reason: 'interrupted' };
-    this.attempt.requestedIds
-      .filter(assetId => !settledIds.has(assetId))
-      .forEach(assetId => this.recordResult(assetId, unsentResult));
+    for (const assetId of this.getUnsettledIds()) {
+      this.recordResult(
+        assetId,
+        getUnconfirmedResult(isDeclined, this.inspections.get(assetId)),
+      );
+    }
+  }
+
+  /** @private */
+  getUnsettledIds() {
+    const { requestedIds, results } = this.attempt;
+    const settledIds = new Set(results.map(result => result.assetId));
+    return requestedIds.filter(assetId => !settledIds.has(assetId));
   }
 
   /** @private The library can change while an earlier dialog is open. */
@@ -117,11 +123,7 @@ export class DeletionRun {
     const { openRequest, keptIdByGroupId } = this.attempt;
     if (!openRequest) return;
     const { results } = this.context;
-    await this.inspect([
-      ...new Set(
-        openRequest.assetIds.map(assetId => results.getOwningGroup(assetId)),
-      ),
-    ]);
+    await this.inspectOwningGroups(openRequest.assetIds);
     for (const assetId of openRequest.assetIds) {
       const keptId = keptIdByGroupId[results.getOwningGroup(assetId).id];
       this.recordResult(
@@ -134,6 +136,14 @@ export class DeletionRun {
       );
     }
     this.attempt.openRequest = null;
+  }
+
+  /** @private */
+  async inspectOwningGroups(assetIds) {
+    if (assetIds.length === 0) return;
+    const { results } = this.context;
+    const groups = assetIds.map(assetId => results.getOwningGroup(assetId));
+    await this.inspect([...new Set(groups)]);
   }
 
   /** @private */

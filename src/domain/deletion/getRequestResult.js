@@ -1,6 +1,24 @@
+export const ALREADY_GONE = { status: 'missing', reason: 'alreadyGone' };
+export const NOT_VISIBLE = { status: 'missing', reason: 'notVisible' };
+
 /** @param {import('./inspectGroups').Inspection} inspection */
 function isAbsent({ state }) {
   return state === 'missing' || state === 'invisible';
+}
+
+/**
+ * Decides the result of a file that the system was not allowed to delete: the
+ * user declined, or the attempt stopped before the file's batch.
+ *
+ * @param {boolean} isDeclined
+ * @param {import('./inspectGroups').Inspection} [inspection] The latest, if any.
+ * @returns {Omit<import('@/domain/model').DeletionResult, 'assetId'>}
+ */
+export function getUnconfirmedResult(isDeclined, inspection) {
+  if (inspection?.state === 'missing') return ALREADY_GONE;
+  return isDeclined
+    ? { status: 'declined', reason: null }
+    : { status: 'failed', reason: 'interrupted' };
 }
 
 /**
@@ -13,11 +31,7 @@ function isAbsent({ state }) {
  * @returns {Omit<import('@/domain/model').DeletionResult, 'assetId'>}
  */
 export function getRequestResult(response, inspection, keptInspection) {
-  if (response === 'declined') {
-    return inspection.state === 'missing'
-      ? { status: 'missing', reason: 'alreadyGone' }
-      : { status: 'declined', reason: null };
-  }
+  if (response === 'declined') return getUnconfirmedResult(true, inspection);
   if (!isAbsent(inspection)) {
     return {
       status: 'failed',
@@ -25,7 +39,7 @@ export function getRequestResult(response, inspection, keptInspection) {
     };
   }
   if (inspection.state === 'invisible' && response !== 'confirmed') {
-    return { status: 'missing', reason: 'notVisible' };
+    return NOT_VISIBLE;
   }
   return {
     status: 'deleted',

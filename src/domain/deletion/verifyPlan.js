@@ -1,3 +1,5 @@
+import { ALREADY_GONE, NOT_VISIBLE } from './getRequestResult';
+
 /** @typedef {import('@/domain/model').PhotoAsset} PhotoAsset */
 
 /**
@@ -14,8 +16,8 @@ function getPathKey(inspection) {
 }
 
 function findRejection(asset, { state, stat }, isBlocked) {
-  if (state === 'missing') return { status: 'missing', reason: 'alreadyGone' };
-  if (state === 'invisible') return { status: 'missing', reason: 'notVisible' };
+  if (state === 'missing') return ALREADY_GONE;
+  if (state === 'invisible') return NOT_VISIBLE;
   if (isBlocked) return { status: 'failed', reason: 'blocked' };
   if (state !== 'unchanged') return { status: 'failed', reason: state };
   if (stat.isFavorite && !asset.isFavorite)
