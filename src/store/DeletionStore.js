@@ -38,8 +38,8 @@ export class DeletionStore {
 
   /** Deletes the files that Review shows, after checking them once more. */
   async deleteReviewed() {
-    const { review, selection } = this.stores;
-    if (this.isBusy || review.state !== 'ready') return;
+    const { review, scan, selection } = this.stores;
+    if (this.isBusy || scan.isRunning || review.state !== 'ready') return;
     this.setActivity('verifying');
     selection.expireUndo();
 
@@ -73,14 +73,16 @@ export class DeletionStore {
     const { results } = this.stores;
     const attempt = this.repositories.deletionAttempt.read();
     if (!attempt) return;
+    this.setActivity('settling');
     await results.load();
     if (
       attempt.resultsRevision === results.header?.revision &&
-      this.hasEveryAsset(attempt)
+      this.areReferencesValid(attempt)
     ) {
       await this.settle(this.createRun(attempt));
     } else {
       this.repositories.deletionAttempt.remove();
+      this.setActivity(null);
     }
   }
 
@@ -90,10 +92,14 @@ export class DeletionStore {
     }
   }
 
-  /** @private */
-  hasEveryAsset(attempt) {
-    return attempt.requestedIds.every(assetId =>
-      this.stores.results.data.getAsset(assetId),
+  /** @private False when the attempt names a group or a file of a lost page. */
+  areReferencesValid({ requestedIds, keptIdByGroupId }) {
+    const { data } = this.stores.results;
+    return (
+      requestedIds.every(assetId => data.getAsset(assetId)) &&
+      Object.entries(keptIdByGroupId).every(
+        ([groupId, keptId]) => data.getGroup(groupId) && data.getAsset(keptId),
+      )
     );
   }
 
@@ -154,7 +160,7 @@ export class DeletionStore {
       changes,
       scheduler,
     );
-    const table = await selection.writeRemaining(
+    const table = await selection.tableFactory.writeRemaining(
       nextResults,
       changes,
       scheduler,

@@ -1,6 +1,6 @@
 import { action, makeObservable, observable } from 'mobx';
 import {
-  createHiddenGroup,
+  addHiddenGroup,
   createHiddenGroupMatcher,
 } from '@/domain/selection/hiddenGroups';
 import { EMPTY_SELECTION } from '@/domain/selection/SelectionTable';
@@ -42,7 +42,7 @@ export class HiddenGroupsStore {
       [group],
       () => EMPTY_SELECTION,
     );
-    this.setRecords([...this.records, createHiddenGroup(group, results.data)]);
+    this.setRecords(addHiddenGroup(this.records, group, results.data));
     return action(() => {
       this.show(group);
       restoreSelection();

@@ -94,7 +94,10 @@ export class PurchaseStore {
       };
       this.repository.write(this.entitlement);
     }
-    this.isPending = event.type === 'pending';
+    // An unreachable store says nothing about a payment that is pending.
+    if (event.reason !== 'unreachable') {
+      this.isPending = event.type === 'pending';
+    }
     if (this.activity === 'buying') {
       const isError = event.type === 'failed' && event.reason !== 'cancelled';
       this.setActivity(null, isError ? 'unreachable' : null);

@@ -19,7 +19,7 @@ export class ResultsStore {
   data = null;
   /** @type {import('@/domain/results/sortGroups').GroupOrder} */
   order = 'largest';
-  /** False when `data` exists only in memory. */
+  /** False when `data` may exist only in memory. */
   arePagesWritten = true;
   loadPromise = null;
 
@@ -113,7 +113,9 @@ export class ResultsStore {
       ...this.header,
       summary: summarizeResults(this.data, this.visibleGroups),
     };
-    if (this.arePagesWritten) this.repository.writeHeader(this.header);
+    // Pages that no stored header points to are removed as stale, so after one
+    // failed write no later header may point to them.
+    this.arePagesWritten &&= this.repository.writeHeader(this.header);
   }
 
   /** @private */
@@ -132,7 +134,7 @@ export class ResultsStore {
       this.header,
       scheduler,
     );
-    const { table, isCleared } = await selection.readStored(
+    const { table, isCleared } = await selection.tableFactory.readStored(
       this.header.scan.id,
       results,
       scheduler,

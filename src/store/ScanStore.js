@@ -1,4 +1,4 @@
-import { action, makeObservable, observable } from 'mobx';
+import { action, makeObservable, observable, when } from 'mobx';
 import { runScan } from '@/domain/scan/runScan';
 import { Scheduler } from '@/domain/Scheduler';
 
@@ -118,6 +118,8 @@ export class ScanStore {
   async execute(run, scheduler, onProgress) {
     const { mediaLibrary, createId, repositories, stores } = this;
     const { fingerprints } = repositories;
+    // A deletion that is being settled replaces the results too.
+    await when(() => !stores.deletion.isBusy);
     const output = await runScan(run, {
       mediaLibrary,
       fingerprints,
@@ -126,7 +128,7 @@ export class ScanStore {
       onProgress,
     });
     const pages = await stores.results.writePages(output.results, scheduler);
-    const selections = await stores.selection.writeDefaults(
+    const selections = await stores.selection.tableFactory.writeDefaults(
       output.results,
       scheduler,
     );

@@ -4,13 +4,13 @@ import { ScanResults } from '@/domain/results/ScanResults';
 import { describeMembers } from '@/domain/selection/describeMembers';
 import {
   getDefaultSelection,
-  getReconciledSelection,
   getSelectionKeeping,
 } from '@/domain/selection/selectionRules';
 import {
   EMPTY_SELECTION,
   SelectionTable,
 } from '@/domain/selection/SelectionTable';
+import { SelectionTableFactory } from './SelectionTableFactory';
 
 /** Selections and running totals. Nothing here reads the entitlement. */
 export class SelectionStore {
@@ -26,6 +26,7 @@ export class SelectionStore {
   constructor({ stores, repositories }) {
     this.stores = stores;
     this.repository = repositories.selections;
+    this.tableFactory = new SelectionTableFactory({ stores, repositories });
     makeObservable(this, {
       isCleared: observable,
       totals: computed.struct,
@@ -80,6 +81,7 @@ export class SelectionStore {
   }
 
   clear() {
+    this.expireUndo();
     this.stores.results.visibleGroups.forEach(group =>
       this.save(group, EMPTY_SELECTION),
     );
@@ -132,45 +134,7 @@ export class SelectionStore {
     this.stores.toast.dismiss();
   }
 
-  /** Builds and stores the default selections of a new scan, for `replace`. */
-  async writeDefaults(results, scheduler) {
-    const table = new SelectionTable(results);
-    await scheduler.forEach(
-      this.stores.hiddenGroups.filterVisible(results.getGroups()),
-      group => {
-        table.set(group, getDefaultSelection(group, results));
-        this.repository.write(group, table.get(group.id));
-      },
-    );
-    return table;
-  }
-
-  /** Reads the stored selections, for `replace`. An invalid one is dropped. */
-  async readStored(scanId, results, scheduler) {
-    const table = new SelectionTable(results);
-    await scheduler.forEach(
-      this.stores.hiddenGroups.filterVisible(results.getGroups()),
-      group => table.set(group, new Set(this.repository.read(group))),
-    );
-    return { table, isCleared: this.repository.readIsCleared(scanId) };
-  }
-
-  /** Builds and stores the selections that remain after a deletion, for `replace`. */
-  async writeRemaining(results, { favoriteIds, invisibleIds }, scheduler) {
-    const table = new SelectionTable(results);
-    await scheduler.forEach(results.getGroups(), group => {
-      const previousIds = this.table.get(group.id);
-      const eligibleIds = [...previousIds].filter(
-        id => !favoriteIds.has(id) && !invisibleIds.has(id),
-      );
-      const selectedIds = getReconciledSelection(group, eligibleIds, results);
-      table.set(group, selectedIds);
-      if (selectedIds.size !== previousIds.size)
-        this.repository.write(group, selectedIds);
-    });
-    return table;
-  }
-
+  /** @param {SelectionTable} table From `tableFactory`. */
   replace(table, isCleared) {
     this.table = table;
     this.isCleared = isCleared;

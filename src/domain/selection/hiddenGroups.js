@@ -8,9 +8,21 @@ import { appendToMap } from '@/domain/collections';
  * @property {string[]} assetIds
  */
 
-/** @returns {HiddenGroup} */
-export function createHiddenGroup(group, results) {
-  return { kind: group.kind, assetIds: results.getAllCopyIds(group) };
+/**
+ * Returns `records` with a record for `group`, in place of the records of its
+ * earlier, smaller versions.
+ *
+ * @param {HiddenGroup[]} records
+ * @returns {HiddenGroup[]}
+ */
+export function addHiddenGroup(records, group, results) {
+  const assetIds = new Set(results.getAllCopyIds(group));
+  const otherRecords = records.filter(
+    record =>
+      record.kind !== group.kind ||
+      record.assetIds.some(id => !assetIds.has(id)),
+  );
+  return [...otherRecords, { kind: group.kind, assetIds: [...assetIds] }];
 }
 
 /**

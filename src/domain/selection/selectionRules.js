@@ -56,14 +56,13 @@ export function getSelectionKeeping(keptId, group, selectedIds, results) {
 
 /**
  * Fits a selection to a group that lost members. It only ever unselects: when
- * the kept copy is gone, the new best copy is kept.
+ * the kept copy is gone, the new best copy and the protected members are kept.
  */
 export function getReconciledSelection(group, selectedIds, results) {
   const nextIds = new Set(
     selectedIds.filter(assetId => results.getOwningGroup(assetId) === group),
   );
-  if (findSelectionViolation(group, nextIds, results)) {
-    nextIds.delete(group.bestId);
-  }
-  return nextIds;
+  if (!findSelectionViolation(group, nextIds, results)) return nextIds;
+  // Every member is selected here, so the default is a subset of the selection.
+  return getDefaultSelection(group, results);
 }

@@ -54,7 +54,11 @@ export class ResultsRepository {
     return this.records.read(HEADER_KEY, resultsHeaderSchema);
   }
 
-  /** Moves the pointer, then removes the pages that it pointed to. */
+  /**
+   * Moves the pointer, then removes the pages that it pointed to.
+   *
+   * @returns {boolean} False when the header could not be written.
+   */
   writeHeader(header) {
     const previousHeader = this.readHeader();
     const isWritten = this.records.write(HEADER_KEY, header);
@@ -63,10 +67,9 @@ export class ResultsRepository {
       previousHeader &&
       previousHeader.revision !== header.revision
     ) {
-      Object.values(getPageKeys(previousHeader))
-        .flat()
-        .forEach(key => this.records.remove(key));
+      this.removePages(previousHeader);
     }
+    return isWritten;
   }
 
   /** @returns {Promise<{ pointer: PagePointer, isWritten: boolean }>} */
@@ -103,6 +106,7 @@ export class ResultsRepository {
       isWritten &&= this.records.write(key, skippedPages[index]);
       await scheduler.checkpoint();
     }
+    if (!isWritten) this.removePages(pointer);
     return { pointer, isWritten };
   }
 
@@ -134,5 +138,12 @@ export class ResultsRepository {
       }
     }
     return { results, isIntact };
+  }
+
+  /** @private */
+  removePages(pointer) {
+    Object.values(getPageKeys(pointer))
+      .flat()
+      .forEach(key => this.records.remove(key));
   }
 }

@@ -15,6 +15,9 @@ function getClearedKey(scanId) {
  * nothing is selected, so a lost record never adds to a selection.
  */
 export class SelectionRepository {
+  /** True once a selection exists only in memory. */
+  hasWriteError = false;
+
   constructor(records) {
     this.records = records;
   }
@@ -27,9 +30,12 @@ export class SelectionRepository {
   /** @param {Set<string>} selectedIds */
   write(group, selectedIds) {
     const key = getGroupKey(group);
-    const isWritten =
-      selectedIds.size > 0 && this.records.write(key, [...selectedIds]);
-    if (!isWritten) this.records.remove(key);
+    if (selectedIds.size === 0) {
+      this.records.remove(key);
+    } else if (!this.records.write(key, [...selectedIds])) {
+      this.hasWriteError = true;
+      this.records.remove(key);
+    }
   }
 
   readIsCleared(scanId) {

@@ -25,6 +25,12 @@ export function hasNewerSchema(storage) {
 /** @param {import('./RecordStorage').RecordStorage} records */
 export function migrateRecords(records, migrations = MIGRATIONS) {
   const storedVersion = readSchemaVersion(records.storage);
+  // The repositories would drop a newer release's records as corrupt.
+  if (storedVersion > migrations.length + 1) {
+    throw new Error(
+      `migrateRecords: stored schema version ${storedVersion} exceeds ${migrations.length + 1}`,
+    );
+  }
   if (storedVersion === null) {
     records.write(SCHEMA_VERSION_KEY, migrations.length + 1);
     return;
