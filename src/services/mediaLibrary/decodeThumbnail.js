@@ -54,6 +54,7 @@ export function decodeThumbnail(jpegBase64) {
   const { tags } = createExifParser(bytes.buffer, {
     ArrayBuffer,
     DataView,
+    Uint8Array,
   }).parse();
   const transform = TRANSFORMS_BY_ORIENTATION[tags.Orientation];
   const image = { width, height, data };

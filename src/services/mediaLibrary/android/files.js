@@ -68,9 +68,8 @@ function buildStat(row, file) {
       : rowModifiedAt,
     isFavorite: row.isFavorite,
     sizeBytes: file.sizeBytes,
-    // Shared storage ignores case and Unicode composition, so two rows can
-    // spell the path of one file differently.
-    path: file.path.normalize().toLowerCase(),
+    // Two rows can name one file in different Unicode compositions.
+    path: file.path.normalize(),
   };
 }
 
