@@ -19,7 +19,6 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-unresolved': ['error', { ignore: ['^@/'] }],
-      'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },

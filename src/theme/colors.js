@@ -23,6 +23,7 @@ export const lightColors = {
   dangerSubtle: '#F9E6E1',
   onDanger: '#FFFFFF',
   warningSubtle: '#FFF1D2',
+  chartBar: '#1A1A1A',
 };
 
 export const darkColors = {
@@ -38,4 +39,6 @@ export const darkColors = {
   dangerSubtle: '#3A1D17',
   onDanger: '#1A1A1A',
   warningSubtle: '#382A0C',
+  // Green would not stand out against the light ink.
+  chartBar: '#5F5B55',
 };

@@ -46,3 +46,20 @@ export function formatFolder(folder) {
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function formatSizeAndDimensions(asset) {
+  return joinDetails([formatBytes(asset.sizeBytes), formatDimensions(asset)]);
+}
+
+export function formatSizeAndFolder({ sizeBytes, folder }) {
+  return joinDetails([formatBytes(sizeBytes), formatFolder(folder)]);
+}
+
+/** A fraction as a percentage, with one decimal below 10%. */
+export function formatShare(fraction) {
+  const percent = 100 * fraction;
+  const rounded = Number(percent.toFixed(percent < 10 ? 1 : 0));
+  return t('format.percent', {
+    value: rounded === 0 && percent > 0 ? '<0.1' : rounded,
+  });
+}

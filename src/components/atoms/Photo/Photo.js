@@ -14,6 +14,7 @@ export function Photo({
   contentFit = 'cover',
   isOutlined = true,
   isFaded,
+  isZoomable,
   placeholder,
   style,
 }) {
@@ -37,7 +38,11 @@ export function Photo({
           cachePolicy="memory"
           recyclingKey={sourceKey}
           onError={() => setFailedSourceKey(sourceKey)}
-          style={[styles.image, isFaded && styles.faded]}
+          style={[
+            styles.image,
+            isFaded && styles.faded,
+            isZoomable && styles.oversampled,
+          ]}
         />
       ) : (
         <View testID="photo-placeholder">

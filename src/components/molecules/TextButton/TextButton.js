@@ -10,12 +10,14 @@ export function TextButton({
   color,
   leadingIcon,
   trailingIcon,
+  isDisabled,
   style,
 }) {
   const isUnderlined = !leadingIcon && !trailingIcon;
   return (
     <Touchable
       label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

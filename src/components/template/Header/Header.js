@@ -4,7 +4,7 @@ import { Caption, Column, Row, Text } from '@/components/atoms';
 import { IconButton } from '@/components/molecules';
 import { useStyles } from './styles';
 
-/** `title` is a string or an element. `detail` is a short caption; `children` are controls. */
+/** `title` and `detail` are strings or elements; `children` are controls. */
 export function Header({ title, detail, onBack, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function Header({ title, detail, onBack, onClose, children }) {
               title
             )}
           </Column>
-          {detail && <Caption>{detail}</Caption>}
+          {typeof detail === 'string' ? <Caption>{detail}</Caption> : detail}
         </Row>
         {children}
       </Row>

@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useStores } from '@/store';
+import { useTheme } from '@/theme';
+import { SELECTION_FOOTER } from '../common/selectionFooter';
+import { ToastHost } from '../common/ToastHost';
+import { useToggleMember } from '../common/useToggleMember';
+import { GroupActions } from './GroupActions';
+import { IdenticalMember } from './IdenticalMember';
+import { IdenticalPreview } from './IdenticalPreview';
+import { SimilarMember } from './SimilarMember';
+
+// Above this many members, the end of the list is too far away for the actions.
+const MAX_MEMBERS_ABOVE_ACTIONS = 6;
+
+const GroupMembers = observer(function GroupMembers({ group, navigation }) {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { results, selection, hiddenGroups } = useStores();
+  const toggleMember = useToggleMember(group);
+  const members = selection.getMembers(group);
+  const siblings = results.groupsByKind[group.kind];
+  const groupIndex = siblings.indexOf(group);
+  const isHidden = hiddenGroups.isHidden(group);
+  const isIdentical = group.kind === 'identical';
+  const isLongList = members.length > MAX_MEMBERS_ABOVE_ACTIONS;
+
+  const openViewer = ({ asset }) =>
+    navigation.navigate('Viewer', { groupId: group.id, assetId: asset.id });
+  const Member = isIdentical ? IdenticalMember : SimilarMember;
+  const renderMember = ({ item, index }) => (
+    <Member
+      member={item}
+      index={index}
+      bestAsset={members[0].asset}
+      onToggle={toggleMember}
+      onView={openViewer}
+    />
+  );
+  const actions = !isHidden && (
+    <GroupActions group={group} nextGroup={siblings[groupIndex + 1]} />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(`group.${group.kind}`, { count: members.length })}
+          detail={
+            !isHidden &&
+            t('common.position', {
+              position: groupIndex + 1,
+              total: siblings.length,
+            })
+          }
+          onBack={navigation.goBack}
+        />
+      }
+      list={{
+        key: `${group.id}:${isLargeText}`,
+        data: members,
+        renderItem: renderMember,
+        keyExtractor: member => member.asset.id,
+        numColumns: isIdentical || isLargeText ? 1 : 2,
+        footer: !isLongList && actions,
+      }}
+      footer={SELECTION_FOOTER}
+      overlay={<ToastHost />}
+    >
+      {isHidden && (
+        <Banner
+          icon="eyeOff"
+          title={t('group.hiddenTitle')}
+          message={t('group.hiddenMessage')}
+          action={{
+            title: t('group.showAgain'),
+            onPress: () => hiddenGroups.show(group),
+          }}
+        />
+      )}
+      {isIdentical && (
+        <IdenticalPreview members={members} onView={openViewer} />
+      )}
+      {isLongList && actions}
+    </Screen>
+  );
+});
+
+export const GroupDetail = observer(function GroupDetail({
+  navigation,
+  route,
+}) {
+  const group = useStores().results.data.getGroup(route.params.groupId);
+  // A deletion can remove the group while this screen is still below Review.
+  return group ? <GroupMembers group={group} navigation={navigation} /> : null;
+});

@@ -1,0 +1,68 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stamp } from '@/components/atoms';
+import { EmptyState, Headline, IconButton } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useStores } from '@/store';
+import { HomeBanners } from './HomeBanners';
+import { HomeRows } from './HomeRows';
+import { SummaryCard } from './SummaryCard';
+import { useHomeFooter } from './useHomeFooter';
+
+function getEmptyMessageKey({ purchase, permission }) {
+  if (purchase.isPremium) return 'home.emptyPremium';
+  return permission.isPartial ? 'home.emptyPartial' : 'home.emptyFree';
+}
+
+export const Home = observer(function Home({ navigation }) {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { results, purchase, toast } = stores;
+
+  // A toast belongs to the flow that the user has just left.
+  useEffect(
+    () => navigation.addListener('focus', toast.dismiss),
+    [navigation, toast],
+  );
+
+  const wordmark = (
+    <Headline
+      variant="title"
+      label={t('app.name')}
+      start={t('app.wordmarkStart')}
+      highlight={t('app.wordmarkEnd')}
+    />
+  );
+  const header = (
+    <Header
+      title={wordmark}
+      detail={purchase.isPremium && <Stamp label={t('common.premium')} />}
+    >
+      <IconButton
+        icon="settings"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header} footer={useHomeFooter()}>
+      <HomeBanners />
+      {results.header ? (
+        <SummaryCard header={results.header} />
+      ) : (
+        <EmptyState
+          isFan
+          isCompact={
+            stores.permission.isPartial || stores.scan.run?.state === 'failed'
+          }
+          title={t('home.emptyTitle')}
+          message={t(getEmptyMessageKey(stores))}
+        />
+      )}
+      <HomeRows />
+    </Screen>
+  );
+});

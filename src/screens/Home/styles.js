@@ -1,0 +1,13 @@
+import { createUseStyles, getOutline, spacing } from '@/theme';
+
+export const useStyles = createUseStyles(({ colors }) => ({
+  previews: { flexDirection: 'row', paddingVertical: spacing.xs },
+  preview: {
+    ...getOutline(colors),
+    width: '25%',
+    aspectRatio: 1,
+    padding: 3,
+    backgroundColor: colors.paper,
+  },
+  previewPhoto: { flex: 1, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Row, Text } from '@/components/atoms';
+import { Banner } from '@/components/molecules';
+import { useStores } from '@/store';
+import { formatBytes } from '@/utils/format';
+import { useAnnouncement } from '@/utils/useAnnouncement';
+import { FolderSummary } from './FolderSummary';
+import { useStyles } from './styles';
+
+export const ReviewSummary = observer(function ReviewSummary() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { entries, sizeBytes, dialogCount } = useStores().review;
+  const rejectedCount = entries.reduce(
+    (count, entry) => count + entry.rejections.length,
+    0,
+  );
+  const size = formatBytes(sizeBytes);
+  const label = `${size} ${t('review.toRecover')}`;
+  useAnnouncement(label);
+  return (
+    <>
+      <Row
+        gap="md"
+        canWrap
+        accessible
+        role="summary"
+        aria-label={label}
+        style={styles.total}
+      >
+        <Text variant="display">{size}</Text>
+        <Text>{t('review.toRecover')}</Text>
+      </Row>
+      {rejectedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="triangleAlert"
+          title={t('review.rejected', { count: rejectedCount })}
+          message={t('review.rejectedMessage')}
+        />
+      )}
+      {dialogCount > 1 && (
+        <Banner
+          tone="warning"
+          icon="info"
+          title={t('review.dialogsTitle', { count: dialogCount })}
+          message={t('review.dialogsMessage')}
+        />
+      )}
+      <FolderSummary />
+    </>
+  );
+});

@@ -1,0 +1,1 @@
+export const KIND_ICONS = { identical: 'equal', similar: 'equalApproximately' };
