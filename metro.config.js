@@ -16,8 +16,4 @@ config.resolver.blockList = TOOLING_DIRECTORIES.map(
   createDirectoryPattern,
 ).concat(config.resolver.blockList);
 
-// Checkouts on one machine share Metro's cache, and Babel expands the `@` alias
-// to an absolute path.
-config.cacheVersion = __dirname;
-
 module.exports = config;
