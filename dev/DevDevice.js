@@ -112,8 +112,8 @@ export class DevDevice {
   }
 
   applySwitches() {
-    const { access, billing, premium, storage, platform } = this.switches;
-    const isIos = platform === 'ios';
+    const { access, billing, premium, storage, os } = this.switches;
+    const isIos = os === 'ios';
     this.billing.mode = billing;
     this.billing.isOwned = premium === 'on';
     this.services.storage.isFull = storage === 'full';

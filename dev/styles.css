@@ -20,6 +20,10 @@
   overflow: hidden;
   outline: 2px solid #1a1a1a;
 }
+/* A phone draws no focus ring around a text field. */
+.phone input {
+  outline: none;
+}
 .panel {
   display: grid;
   gap: 10px;

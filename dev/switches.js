@@ -14,7 +14,7 @@ export const SWITCHES = {
     values: ['none', 'partial', 'error', 'hang'],
   },
   storage: { label: 'Storage', values: ['free', 'full'] },
-  platform: { label: 'Platform', values: ['android', 'ios'] },
+  os: { label: 'System', values: ['android', 'ios'] },
   latency: { label: 'Latency in ms', values: ['120', '0', '1000'] },
   library: {
     label: 'Library',

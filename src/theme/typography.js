@@ -20,8 +20,8 @@ function defineCapitals(fontFamily, fontSize, lineHeight, letterSpacing) {
 
 export const typography = {
   display: defineText(BLACK, 56, 62),
-  headline: defineCapitals(BLACK, 32, 38, 0),
-  headlineCompact: defineCapitals(BLACK, 26, 31, 0),
+  headline: defineCapitals(BLACK, 32, 38, 0.5),
+  headlineCompact: defineCapitals(BLACK, 26, 31, 0.5),
   title: defineCapitals(BLACK, 19, 24, 1),
   button: defineCapitals(BLACK, 16, 20, 1.5),
   buttonCompact: defineCapitals(BLACK, 13.5, 17, 0.75),

@@ -15,6 +15,12 @@ import { SimilarMember } from './SimilarMember';
 // Above this many members, the end of the list is too far away for the actions.
 const MAX_MEMBERS_ABOVE_ACTIONS = 6;
 
+function getColumnCount(group, bestAsset, isLargeText) {
+  const isLandscapePair =
+    group.memberIds.length === 2 && bestAsset.width > bestAsset.height;
+  return group.kind === 'identical' || isLargeText || isLandscapePair ? 1 : 2;
+}
+
 const GroupMembers = observer(function GroupMembers({ group, navigation }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
@@ -25,6 +31,7 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
   const groupIndex = siblings.indexOf(group);
   const isHidden = hiddenGroups.isHidden(group);
   const isIdentical = group.kind === 'identical';
+  const columnCount = getColumnCount(group, members[0].asset, isLargeText);
   const isLongList = members.length > MAX_MEMBERS_ABOVE_ACTIONS;
 
   const openViewer = ({ asset }) =>
@@ -34,6 +41,7 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
     <Member
       member={item}
       index={index}
+      columnCount={columnCount}
       bestAsset={members[0].asset}
       onToggle={toggleMember}
       onView={openViewer}
@@ -59,11 +67,11 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
         />
       }
       list={{
-        key: `${group.id}:${isLargeText}`,
+        key: `${group.id}:${columnCount}`,
         data: members,
         renderItem: renderMember,
         keyExtractor: member => member.asset.id,
-        numColumns: isIdentical || isLargeText ? 1 : 2,
+        numColumns: columnCount,
         footer: !isLongList && actions,
       }}
       footer={SELECTION_FOOTER}

@@ -36,34 +36,47 @@ function Field({ value, bestValue }) {
   return <FileName {...markProps}>{value}</FileName>;
 }
 
-export function SimilarMember({ member, index, bestAsset, onToggle, onView }) {
+function getAspectRatio({ width, height }, columnCount) {
+  if (width < height) return 4 / 5;
+  return columnCount === 1 ? 2 : 4 / 3;
+}
+
+export function SimilarMember({
+  member,
+  index,
+  columnCount,
+  bestAsset,
+  onToggle,
+  onView,
+}) {
   const styles = useStyles();
   const fields = formatFields(member.asset);
   const bestFields = formatFields(bestAsset);
+  const cellStyles =
+    columnCount === 1 ? [styles.fullCell] : [styles.leftCell, styles.rightCell];
   return (
     <Column
       gap="sm"
       role="group"
       aria-label={member.asset.filename}
-      style={index % 2 === 0 ? styles.leftCell : styles.rightCell}
+      style={cellStyles[index % columnCount]}
     >
       <View>
         <MemberPhoto
           member={member}
           onView={onView}
-          style={styles.similarPhoto}
+          style={{ aspectRatio: getAspectRatio(bestAsset, columnCount) }}
         />
         <MemberStamp isSelected={member.isSelected} isOnPhoto />
         <MemberCheckbox member={member} onToggle={onToggle} />
       </View>
       <Column style={styles.details}>
         <FileName>{member.asset.filename}</FileName>
-        <Row gap="xs" canWrap>
-          <Field value={fields.size} bestValue={bestFields.size} />
-          <Field value={fields.dimensions} bestValue={bestFields.dimensions} />
+        <Row canWrap style={styles.fields}>
+          {Object.entries(fields).map(([name, value]) => (
+            <Field key={name} value={value} bestValue={bestFields[name]} />
+          ))}
         </Row>
-        <Field value={fields.date} bestValue={bestFields.date} />
-        <Field value={fields.folder} bestValue={bestFields.folder} />
         <MemberNotes member={member} />
       </Column>
     </Column>

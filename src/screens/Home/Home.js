@@ -2,23 +2,18 @@ import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stamp } from '@/components/atoms';
-import { EmptyState, Headline, IconButton } from '@/components/molecules';
+import { Headline, IconButton } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useStores } from '@/store';
 import { HomeBanners } from './HomeBanners';
 import { HomeRows } from './HomeRows';
+import { NoScans } from './NoScans';
 import { SummaryCard } from './SummaryCard';
 import { useHomeFooter } from './useHomeFooter';
 
-function getEmptyMessageKey({ purchase, permission }) {
-  if (purchase.isPremium) return 'home.emptyPremium';
-  return permission.isPartial ? 'home.emptyPartial' : 'home.emptyFree';
-}
-
 export const Home = observer(function Home({ navigation }) {
   const { t } = useTranslation();
-  const stores = useStores();
-  const { results, purchase, toast } = stores;
+  const { results, purchase, toast } = useStores();
 
   // A toast belongs to the flow that the user has just left.
   useEffect(
@@ -50,18 +45,7 @@ export const Home = observer(function Home({ navigation }) {
   return (
     <Screen header={header} footer={useHomeFooter()}>
       <HomeBanners />
-      {results.header ? (
-        <SummaryCard header={results.header} />
-      ) : (
-        <EmptyState
-          isFan
-          isCompact={
-            stores.permission.isPartial || stores.scan.run?.state === 'failed'
-          }
-          title={t('home.emptyTitle')}
-          message={t(getEmptyMessageKey(stores))}
-        />
-      )}
+      {results.header ? <SummaryCard header={results.header} /> : <NoScans />}
       <HomeRows />
     </Screen>
   );

@@ -35,13 +35,11 @@ function RecoverableSpace({ summary }) {
 
 function NoGroups({ header }) {
   const { t } = useTranslation();
-  const { isCleaned, message } = describeEmptyResults(header, t);
+  const { textKey, message } = describeEmptyResults(header, t);
   return (
     <Column gap="sm" accessible>
-      <Icon name="sparkles" size={32} />
-      <Text variant="headline">
-        {isCleaned ? t('home.cleanedTitle') : t('home.noneTitle')}
-      </Text>
+      {header.isIntact && <Icon name="sparkles" size={32} />}
+      <Text variant="headline">{t(`${textKey}.shortTitle`)}</Text>
       <Text>{message}</Text>
     </Column>
   );

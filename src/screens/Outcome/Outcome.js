@@ -55,7 +55,6 @@ export const Outcome = observer(function Outcome({ navigation }) {
         keyExtractor: item => item.asset.id,
       }}
       footer={{
-        hasBorder: true,
         action: <Button title={t('common.done')} onPress={navigation.goBack} />,
       }}
     >

@@ -14,8 +14,7 @@ export const EmptyResults = observer(function EmptyResults({ header }) {
   const navigation = useNavigation();
   const { results } = useStores();
   const { scan } = results.header;
-  const { isCleaned, message } = describeEmptyResults(results.header, t);
-  const textKey = isCleaned ? 'results.cleaned' : 'results.none';
+  const { textKey, message } = describeEmptyResults(results.header, t);
   return (
     <Screen
       header={header}

@@ -17,7 +17,6 @@ const LIST_PROPS = {
 };
 
 const FOOTER = {
-  hasBorder: true,
   above: <DeletionNote />,
   action: <DeleteButton />,
 };
@@ -54,7 +53,6 @@ export const Review = observer(function Review({ navigation }) {
       <Screen
         header={header}
         footer={{
-          hasBorder: true,
           action: <Button isBusy title={t('review.activity.checking')} />,
         }}
       >

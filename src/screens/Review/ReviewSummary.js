@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/components/atoms';
-import { Banner } from '@/components/molecules';
+import { Banner, IconNote } from '@/components/molecules';
 import { useStores } from '@/store';
 import { formatBytes } from '@/utils/format';
 import { useAnnouncement } from '@/utils/useAnnouncement';
@@ -11,7 +11,7 @@ import { useStyles } from './styles';
 export const ReviewSummary = observer(function ReviewSummary() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entries, sizeBytes, dialogCount } = useStores().review;
+  const { entries, sizeBytes, dialogCount, supportsTrash } = useStores().review;
   const rejectedCount = entries.reduce(
     (count, entry) => count + entry.rejections.length,
     0,
@@ -46,6 +46,14 @@ export const ReviewSummary = observer(function ReviewSummary() {
           icon="info"
           title={t('review.dialogsTitle', { count: dialogCount })}
           message={t('review.dialogsMessage')}
+        />
+      )}
+      {/* Only iOS, the library with a trash, stores several files in one asset. */}
+      {supportsTrash && (
+        <IconNote
+          icon="info"
+          variant="caption"
+          text={t('review.stillImagesOnly')}
         />
       )}
       <FolderSummary />

@@ -59,7 +59,6 @@ export const ScanOptions = observer(function ScanOptions({ navigation }) {
         ),
       }}
       footer={{
-        hasBorder: true,
         action: (
           <Button
             title={t('common.startScan')}

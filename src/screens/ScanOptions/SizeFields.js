@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { Cell, Row, Text } from '@/components/atoms';
@@ -12,9 +13,16 @@ function SizeField({ prefix, label, hasError, ...inputProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Cell>
-      <Row style={[styles.field, hasError && styles.invalidField]}>
+      <Row
+        style={[
+          styles.field,
+          isFocused && styles.focusedField,
+          hasError && styles.invalidField,
+        ]}
+      >
         <Text aria-hidden color="textMuted">
           {prefix}
         </Text>
@@ -24,6 +32,8 @@ function SizeField({ prefix, label, hasError, ...inputProps }) {
           enterKeyHint="done"
           placeholder={t('options.noLimit')}
           placeholderTextColor={colors.textMuted}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

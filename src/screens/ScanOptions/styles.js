@@ -17,6 +17,7 @@ export const useStyles = createUseStyles(({ colors, isNarrow }) => ({
     gap: spacing.sm,
     paddingHorizontal: isNarrow ? spacing.sm : spacing.md,
   },
+  focusedField: { backgroundColor: colors.surface },
   invalidField: { borderColor: colors.danger },
   input: {
     ...typography.bodyStrong,

@@ -18,10 +18,7 @@ function Pane({ member, zoom, size, onLayout, onToggle }) {
   return (
     <View style={styles.fill}>
       <View onLayout={onLayout} style={styles.stage}>
-        <Animated.View
-          testID="compare-photo"
-          style={[styles.zoomLayer, zoomStyle]}
-        >
+        <Animated.View style={[styles.zoomLayer, zoomStyle]}>
           {size && <FullPhoto asset={member.asset} bounds={size} />}
         </Animated.View>
         <MemberStamp

@@ -25,6 +25,8 @@ export function CompareView({ group, members, index, onIndexChange, onClose }) {
   const candidates = members.filter(member => member !== reference);
   const candidate = index === referenceIndex ? candidates[0] : members[index];
 
+  const hasStrip = candidates.length > 1;
+
   const keepCandidate = () => {
     const refusal = selection.keepInsteadOfBest(group, candidate.asset.id);
     const isBestStillKept =
@@ -56,16 +58,19 @@ export function CompareView({ group, members, index, onIndexChange, onClose }) {
     >
       <ComparePanes members={[reference, candidate]} onToggle={toggleMember} />
       <Row canStack style={styles.controls}>
-        <CandidateStrip
-          candidates={candidates}
-          activeCandidate={candidate}
-          onSelect={member => onIndexChange(members.indexOf(member))}
-        />
+        {hasStrip && (
+          <CandidateStrip
+            candidates={candidates}
+            activeCandidate={candidate}
+            onSelect={member => onIndexChange(members.indexOf(member))}
+          />
+        )}
         <Button
           isCompact
           variant="secondary"
           title={t('viewer.keepThis')}
           onPress={keepCandidate}
+          style={!hasStrip && styles.wideButton}
         />
       </Row>
     </Screen>

@@ -5,7 +5,7 @@ import { Caption, Column, Icon, Photo, Text } from '@/components/atoms';
 import { useStyles } from './styles';
 
 /** Returns the largest size with the photo's proportions that fits in `bounds`. */
-export function getFittedSize({ width, height }, bounds) {
+function getFittedSize({ width, height }, bounds) {
   return width > 0 && height > 0
     ? fitContainer(width / height, bounds)
     : bounds;
@@ -24,7 +24,7 @@ export function FullPhoto({ asset, bounds }) {
     </Column>
   );
   return (
-    <View style={getFittedSize(asset, bounds)}>
+    <View testID="full-photo" style={getFittedSize(asset, bounds)}>
       <Photo
         uri={asset.uri}
         contentFit="contain"

@@ -23,6 +23,7 @@ export const useStyles = createUseStyles(({ colors }) => ({
   },
   paneStamp: { left: spacing.lg },
   paneCaption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  wideButton: { flexGrow: 1 },
   strip: { height: STRIP_PHOTO_SIZE },
   stripPhoto: {
     width: STRIP_PHOTO_SIZE,

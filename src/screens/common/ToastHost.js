@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Toast } from '@/components/molecules';
 import { useStores } from '@/store';
 
@@ -20,6 +20,16 @@ export const ToastHost = observer(function ToastHost() {
     );
     return () => clearTimeout(timer);
   }, [current, dismiss]);
+
+  // A plain message belongs to its screen. An Undo offer follows the user.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (!toast.current?.onUndo) toast.dismiss();
+      },
+      [toast],
+    ),
+  );
 
   if (!current || !isFocused) return null;
   const undoAndDismiss = () => {

@@ -14,17 +14,20 @@ function getMainMessage({ scan, foundGroupCount, deletedBytes }, t) {
 }
 
 /**
- * Explains results that have no visible group.
+ * Explains results that have no visible group. `textKey` is the translation key
+ * of a `stamp`, a `title` and a `shortTitle`.
  *
  * @param {import('@/services/storage/ResultsRepository').ResultsHeader} header
  */
 export function describeEmptyResults(header, t) {
+  if (!header.isIntact)
+    return { textKey: 'results.lost', message: t('results.lost.message') };
   const { hiddenGroupCount } = header.summary;
   const hiddenNote =
     hiddenGroupCount > 0 &&
     t('results.hiddenNote', { count: hiddenGroupCount });
   return {
-    isCleaned: header.foundGroupCount > 0,
+    textKey: header.foundGroupCount > 0 ? 'results.cleaned' : 'results.none',
     message: [getMainMessage(header, t), hiddenNote].filter(Boolean).join(' '),
   };
 }

@@ -43,7 +43,6 @@ const ReviewButton = observer(function ReviewButton() {
 
 /** The `footer` of Results and Group Detail. Its parts observe the totals themselves. */
 export const SELECTION_FOOTER = {
-  hasBorder: true,
   beside: <SelectionTotals />,
   action: <ReviewButton />,
 };

@@ -24,11 +24,12 @@ export function Row({
   const { isLargeText } = useTheme();
   return (
     <Column
-      gap={gap}
       isFlexible={isFlexible}
       style={[
         !(canStack && isLargeText) && styles.row,
-        canWrap && styles.wrapping,
+        canWrap
+          ? [styles.wrapping, { columnGap: spacing[gap] }]
+          : { gap: spacing[gap] },
         style,
       ]}
       {...props}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  wrapping: { flexWrap: 'wrap' },
   flexible: { flexGrow: 1, flexShrink: 1 },
   cell: { flex: 1 },
 });

@@ -1,46 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row } from '@/components/atoms';
 import { useTheme } from '@/theme';
+import { useLayoutSize } from '@/utils/useLayoutSize';
+import { Footer } from './Footer';
+import { ListBody } from './ListBody';
 import { useStyles } from './styles';
-
-const SCROLL_PROPS = { keyboardShouldPersistTaps: 'handled' };
-
-// FlashList otherwise follows its first visible row when the order changes.
-const FIXED_SCROLL_OFFSET = { disabled: true };
-
-function ScrollBody({ list, end, children }) {
-  const styles = useStyles();
-  if (!list) {
-    return (
-      <ScrollView
-        {...SCROLL_PROPS}
-        contentContainerStyle={styles.scrollContent}
-      >
-        {children}
-        {end}
-      </ScrollView>
-    );
-  }
-  const { key, footer, ...listProps } = list;
-  return (
-    <FlashList
-      key={key}
-      {...SCROLL_PROPS}
-      {...listProps}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      contentContainerStyle={styles.listContent}
-      ListHeaderComponent={<Column gap="md">{children}</Column>}
-      ListFooterComponent={
-        <Column gap="md" style={styles.listEnd}>
-          {footer}
-          {end}
-        </Column>
-      }
-    />
-  );
-}
 
 /**
  * The frame of every screen: safe areas, a header, scrolling content and a
@@ -49,65 +14,65 @@ function ScrollBody({ list, end, children }) {
  * @param {object} props
  * @param {object} [props.list] FlashList props, plus `footer`. The children
  *   then form the list's header.
- * @param {object} [props.footer] The elements `action`, `above`, `beside` and
- *   `below`, and `hasBorder`.
+ * @param {object} [props.footer] The element `action`, and the optional
+ *   elements `above`, `beside` and `below` it.
  * @param {import('react').ReactNode} [props.overlay] Floats above the footer.
  * @param {boolean} [props.isFixed] The children fill the screen and do not scroll.
  */
 export function Screen({ header, list, footer, overlay, isFixed, children }) {
-  const { isLargeText, isShort } = useTheme();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
     paddingBottom: bottom,
     paddingLeft: left,
   };
-  const fixedParts = isLargeText ? {} : footer;
-  const scrollingParts = isLargeText && footer && (
-    <Column gap="md">
-      {footer.beside}
-      {footer.above}
-      {footer.below}
-    </Column>
-  );
+  const canScroll =
+    Boolean(list) || Math.floor(contentHeight) > viewportSize?.height;
+  const fixedFooterParts =
+    footer && isLargeText ? { action: footer.action } : footer;
+  const { beside, above, below } = footer && isLargeText ? footer : {};
+
+  const renderBody = () => {
+    if (isFixed) return children;
+    if (list) {
+      // The end of a long list is too far away for totals and warnings.
+      return (
+        <ListBody list={list} end={below}>
+          {beside}
+          {above}
+          {children}
+        </ListBody>
+      );
+    }
+    return (
+      <ScrollView
+        onLayout={handleViewportLayout}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {children}
+        {beside}
+        {above}
+        {below}
+      </ScrollView>
+    );
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safeArea]}>
         {header}
         <View style={isFixed ? styles.fill : styles.body}>
-          {isFixed ? (
-            children
-          ) : (
-            <ScrollBody list={list} end={scrollingParts}>
-              {children}
-            </ScrollBody>
-          )}
+          {renderBody()}
           <View style={styles.overlay}>{overlay}</View>
         </View>
-        {footer && (
-          <View
-            style={
-              (footer.hasBorder || isLargeText || isShort) &&
-              styles.footerBorder
-            }
-          >
-            <Column gap="md" style={styles.footer}>
-              {fixedParts.above}
-              {fixedParts.beside ? (
-                <Row>
-                  <Column isFlexible>{fixedParts.beside}</Column>
-                  {footer.action}
-                </Row>
-              ) : (
-                footer.action
-              )}
-              {fixedParts.below}
-            </Column>
-          </View>
-        )}
+        {footer && <Footer {...fixedFooterParts} hasBorder={canScroll} />}
       </View>
     </KeyboardAvoidingView>
   );

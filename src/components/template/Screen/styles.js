@@ -18,11 +18,12 @@ export const useStyles = createUseStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  footerBorder: {
-    borderTopWidth: borderWidths.heavy,
-    borderColor: colors.border,
-  },
   footer: {
+    borderTopWidth: borderWidths.heavy,
+    borderColor: colors.background,
+  },
+  footerWithBorder: { borderColor: colors.border },
+  footerContent: {
     ...contentColumn,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

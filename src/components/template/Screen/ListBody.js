@@ -1,0 +1,31 @@
+import { FlashList } from '@shopify/flash-list';
+import { Column } from '@/components/atoms';
+import { useStyles } from './styles';
+
+// FlashList otherwise follows its first visible row when the order changes.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+/** A virtualized list between `children` and `end`. */
+export function ListBody({
+  list: { key, footer, ...listProps },
+  end,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <FlashList
+      key={key}
+      {...listProps}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      contentContainerStyle={styles.listContent}
+      ListHeaderComponent={<Column gap="md">{children}</Column>}
+      ListFooterComponent={
+        <Column gap="md" style={styles.listEnd}>
+          {footer}
+          {end}
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import '@/translations';
+import {
+  formatBytes,
+  formatDate,
+  formatDimensions,
+  formatShare,
+} from './format';
+
+describe('formatBytes', () => {
+  it.each([
+    [0, '0 B'],
+    [412_000, '412 KB'],
+    [999_999, '1 MB'],
+    [1_000_000, '1 MB'],
+    [1_840_000_000, '1.84 GB'],
+    [1e12, '1 TB'],
+  ])('formats %d as %s', (sizeBytes, expected) => {
+    expect(formatBytes(sizeBytes)).toBe(expected.replace(' ', '\u00a0'));
+  });
+});
+
+describe('formatShare', () => {
+  it.each([
+    [0, '0%'],
+    [0.0001, '<0.1%'],
+    [0.045, '4.5%'],
+    [0.583, '58%'],
+  ])('formats %d as %s', (fraction, expected) => {
+    expect(formatShare(fraction)).toBe(expected);
+  });
+});
+
+describe('missing values', () => {
+  it('names an unknown date', () => {
+    expect(formatDate(null)).toBe('No date');
+  });
+
+  it('names unknown dimensions', () => {
+    expect(formatDimensions({ width: 0, height: 0 })).toBe(
+      'Dimensions unknown',
+    );
+  });
+});
