@@ -8,7 +8,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@shopify/flash-list',
   '@noble',
-  'lucide-react-native',
   'mobx',
   'p-map',
   'p-timeout',
@@ -24,5 +23,12 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
   ],
+  moduleNameMapper: {
+    // The React Native build of the icons is `.mjs`, which Jest does not load.
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
   testTimeout: 60_000,
 };
