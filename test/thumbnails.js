@@ -3,7 +3,7 @@ const HEIGHT = 64;
 // One block per cell of the 9×8 dHash grid.
 const BLOCK_SIZE = 8;
 const COLUMN_COUNT = WIDTH / BLOCK_SIZE;
-const BLOCK_COUNT = COLUMN_COUNT * (HEIGHT / BLOCK_SIZE);
+const ROW_COUNT = HEIGHT / BLOCK_SIZE;
 
 /**
  * @param {number | string} seed
@@ -41,6 +41,23 @@ export function drawThumbnail(
 }
 
 /**
+ * The mean levels decide the dHash. The contrasts between the upper and lower
+ * half of a block decide the texture, independently of the dHash.
+ */
+function buildBlockRow(getRandom) {
+  const getContrast = () => Math.round(getRandom() * 100) - 50;
+  let meanLevel = 90;
+  return Array.from({ length: COLUMN_COUNT }, () => {
+    meanLevel += getRandom() < 0.5 ? -4 : 4;
+    return {
+      meanLevel,
+      leftContrast: getContrast(),
+      rightContrast: getContrast(),
+    };
+  });
+}
+
+/**
  * Builds a textured picture that is not a document image. The variations 0 to 5
  * of one seed differ in exposure and group at every strictness. Different seeds
  * do not group.
@@ -49,15 +66,20 @@ export function drawThumbnail(
  */
 export function buildThumbnail(seed, { variation = 0 } = {}) {
   const getRandom = createRandom(seed);
-  const blockColors = Array.from({ length: BLOCK_COUNT }, (_, index) => {
-    const level = Math.floor(getRandom() * 160) + variation * 3;
-    // Alternating saturated hues cannot be mistaken for paper.
-    return index % 2 === 0
-      ? [level + 80, level, level]
-      : [level, level + 25, level + 80];
-  });
+  const blockRows = Array.from({ length: ROW_COUNT }, () =>
+    buildBlockRow(getRandom),
+  );
   return drawThumbnail((x, y) => {
     const row = Math.floor(y / BLOCK_SIZE);
-    return blockColors[row * COLUMN_COUNT + Math.floor(x / BLOCK_SIZE)];
+    const block = blockRows[row][Math.floor(x / BLOCK_SIZE)];
+    const isLeft = x % BLOCK_SIZE < BLOCK_SIZE / 2;
+    const isUpper = y % BLOCK_SIZE < BLOCK_SIZE / 2;
+    const contrast = isLeft ? block.leftContrast : block.rightContrast;
+    const level =
+      block.meanLevel + (isUpper ? contrast : -contrast) + variation * 3;
+    // Red and blue stripes cannot be mistaken for paper.
+    return row % 2 === 0
+      ? [level + 60, level, level]
+      : [level, level, level + 60];
   });
 }

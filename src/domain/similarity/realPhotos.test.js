@@ -12,6 +12,21 @@ import {
 import { buildAsset } from '../../../test/builders';
 import { computeVisualFingerprint } from './visualFingerprint';
 
+// dev/photos also holds variants of these.
+const ORIGINAL_IDS = [
+  'autumn-hillside.jpg',
+  'dandelions-at-sunset.jpg',
+  'espresso-cup.jpg',
+  'fig-in-red-bowl.jpg',
+  'forest-stream.jpg',
+  'hilltop-sunset.jpg',
+  'mountain-trail.jpg',
+  'paint-brushes.jpg',
+  'tabby-cat-face.jpg',
+  'two-dogs-at-door.jpg',
+  'wine-cellar-table.jpg',
+];
+
 // How a camera stores an upright picture under each EXIF orientation.
 const ORIENTATIONS = [
   { orientation: 1, degrees: 0, isMirrored: false },
@@ -27,7 +42,8 @@ const ORIENTATIONS = [
 let photos;
 
 beforeAll(async () => {
-  photos = assignDates(await loadSamples(path.resolve('dev/photos')), 0);
+  const samples = assignDates(await loadSamples(path.resolve('dev/photos')), 0);
+  photos = ORIGINAL_IDS.map(id => samples.find(({ asset }) => asset.id === id));
 });
 
 async function getGroupedIds(samples, strictness) {
