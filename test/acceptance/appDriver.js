@@ -97,7 +97,7 @@ export async function launchAndScan(options) {
 }
 
 export function openGroup(bestId) {
-  return tap(new RegExp(`(copies|photos) of ${bestId}\\.jpg,`));
+  return tap(new RegExp(`^${bestId}\\.jpg: `));
 }
 
 export function tapDelete() {

@@ -20,7 +20,7 @@ async function openUpgrade(mode, options) {
     billing: new FakeBilling({ mode }),
     ...options,
   });
-  await tap(/^Reports.*needs Premium$/);
+  await tap(/^Reports.*Premium only$/);
   return app;
 }
 
@@ -36,7 +36,7 @@ describe('Upgrade', () => {
 
   it('returns to Results when the batch button led to it', async () => {
     await launchAndScan({ files: buildCopies('copy', 2) });
-    await tap('Select all but best, needs Premium');
+    await tap('Select all but best, Premium only');
 
     await tap('Buy for $4.99');
     await tap('Continue');

@@ -56,7 +56,7 @@ describe('Reports', () => {
   it('opens one of the largest groups', async () => {
     await openReportsFromResults();
 
-    await tap(/^2 identical copies of copy1/);
+    await tap(/^copy1.jpg: 2 identical copies/);
 
     expect(getHeading('2 identical copies')).toBeOnTheScreen();
   });

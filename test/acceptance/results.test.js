@@ -195,7 +195,7 @@ describe('Keep all', () => {
     await tap('Back');
     await tap('Settings');
 
-    await tap('Hidden groups, 1 group you chose to keep');
+    await tap('Hidden groups, 1 group you chose to keep, Show again');
     await tap('Back');
 
     expect(getControl('2 groups', 'group')).toBeOnTheScreen();

@@ -133,7 +133,7 @@ describe('Review with similar photos', () => {
 
   it('drops a photo that is unselected in the viewer', async () => {
     await openReview();
-    await tap(/^small.jpg will be deleted/);
+    await tap(/^small.jpg.*will be deleted$/);
 
     await tapCheckbox('small');
     await tap('Close');

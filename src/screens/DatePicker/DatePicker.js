@@ -21,6 +21,7 @@ export const DatePicker = observer(function DatePicker({ navigation, route }) {
   const { scanOptions } = useStores();
   const { bound } = route.params;
   const { form } = scanOptions;
+  const title = t(`options.${bound}.label`);
   const selectedDay = form[bound];
   const [visibleDay, setVisibleDay] = useState(
     () => selectedDay ?? form.from ?? form.to ?? moment().format(DAY_FORMAT),
@@ -39,11 +40,13 @@ export const DatePicker = observer(function DatePicker({ navigation, route }) {
         onPress={() => navigation.goBack()}
         style={styles.dismissArea}
       />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <Header
-          title={t(`options.${bound}.label`)}
-          onClose={navigation.goBack}
-        />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <Header title={title} onClose={navigation.goBack} />
         <ScrollView>
           <MonthStepper day={visibleDay} onChange={setVisibleDay} />
           <Calendar

@@ -8,17 +8,18 @@ function GroupRow({ group, bestAsset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t(`group.${group.kind}`, { count: group.memberIds.length });
+  const date = formatDate(bestAsset.createdAt);
   const size = formatBytes(group.reclaimableBytes);
   return (
     <Touchable
-      label={t('group.open', { title, name: bestAsset.filename, size })}
+      label={t('group.open', { title, name: bestAsset.filename, date, size })}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
     >
       <FileRow
         hasDivider
         uri={bestAsset.uri}
         name={title}
-        detail={formatDate(bestAsset.createdAt)}
+        detail={date}
         trailing={<Text variant="bodyStrong">{size}</Text>}
       />
     </Touchable>

@@ -24,19 +24,20 @@ export const GroupCard = observer(function GroupCard({ group }) {
     members.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : members.length;
   const bestAsset = members[0].asset;
   const title = t(`group.${group.kind}`, { count: members.length });
+  const date = formatDate(bestAsset.createdAt);
   const size = formatBytes(group.reclaimableBytes);
 
   return (
     <View style={styles.card}>
       <Touchable
-        label={t('group.open', { title, name: bestAsset.filename, size })}
+        label={t('group.open', { title, name: bestAsset.filename, date, size })}
         onPress={openGroup}
         style={styles.cardHeader}
       >
         <Row canStack isFlexible>
           <Row canWrap isFlexible style={styles.cardTitle}>
             <Text variant="bodyStrong">{title}</Text>
-            <Caption>{formatDate(bestAsset.createdAt)}</Caption>
+            <Caption>{date}</Caption>
           </Row>
           <Text variant="metricCompact">{size}</Text>
         </Row>

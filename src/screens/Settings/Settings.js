@@ -15,6 +15,8 @@ const HiddenGroupsRow = observer(function HiddenGroupsRow() {
   const { hiddenGroups, toast } = useStores();
   if (hiddenGroups.count === 0) return null;
 
+  const title = t('settings.hidden');
+  const subtitle = t('settings.hiddenCount', { count: hiddenGroups.count });
   const showHiddenGroups = async () => {
     await hiddenGroups.showAll();
     toast.show({ message: t('settings.shownAgain') });
@@ -22,9 +24,9 @@ const HiddenGroupsRow = observer(function HiddenGroupsRow() {
   return (
     <ListRow
       icon="eyeOff"
-      title={t('settings.hidden')}
-      subtitle={t('settings.hiddenCount', { count: hiddenGroups.count })}
-      accessibilityHint={t('group.showAgain')}
+      title={title}
+      subtitle={subtitle}
+      label={[title, subtitle, t('group.showAgain')].join(', ')}
       trailing={
         <Text variant="captionStrong" style={styles.link}>
           {t('group.showAgain')}

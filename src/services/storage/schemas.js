@@ -63,6 +63,7 @@ export const scanHistorySchema = v.object({
   runs: v.array(scanRun),
 });
 
+// The similarity phase validates its own fields as it decodes them.
 export const fingerprintSchema = v.object({
   sizeBytes: v.number(),
   modifiedAt: v.string(),

@@ -15,6 +15,7 @@ export function ListRow({
   icon,
   title,
   subtitle,
+  label = `${title}, ${subtitle}`,
   trailing,
   trailingIcon = 'chevronRight',
   needsPremium,
@@ -22,7 +23,6 @@ export function ListRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = `${title}, ${subtitle}`;
   const accessory = needsPremium ? (
     <Stamp label={t('common.premium')} icon="lock" tone="outline" />
   ) : (

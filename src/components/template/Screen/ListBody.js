@@ -16,6 +16,7 @@ export function ListBody({
     <FlashList
       key={key}
       {...listProps}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={styles.listContent}

@@ -52,6 +52,7 @@ export function Screen({ header, list, footer, overlay, isFixed, children }) {
     }
     return (
       <ScrollView
+        tabIndex={0}
         onLayout={handleViewportLayout}
         onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.scrollContent}
