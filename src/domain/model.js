@@ -72,7 +72,7 @@
  * @property {number} sizeBytes
  * @property {string} modifiedAt
  * @property {string} [sha256] Hex SHA-256 of the whole file.
- * @property {string} [sampleHash] Digest of 4 KB from the middle of the file.
+ * @property {string} [sampleHash] CRC-32 of 4 KB from the middle of the file.
  * @property {string} [dHash] 16 hex digits.
  * @property {string} [lumaGrid] Base64 of the 16×16 luma grid.
  * @property {boolean} [hasDocumentPixels] The thumbnail looks like a document.

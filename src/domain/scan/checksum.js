@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { buf as computeCrc32 } from 'crc-32';
 import { MediaLibraryError } from '@/domain/MediaLibraryError';
 
 // A native hash reports no progress and cannot be cancelled.
@@ -48,11 +49,12 @@ async function computeSha256(asset, context) {
   }
 }
 
+// A sample only rules files out, so a CRC collision costs one extra checksum.
+// SHA-256 in JavaScript would take most of a scan's JavaScript time.
 async function computeSampleHash(asset, { mediaLibrary }) {
   const offset = Math.floor(asset.sizeBytes / 2);
-  return bytesToHex(
-    sha256(await mediaLibrary.readBytes(asset, offset, SAMPLE_BYTES)),
-  );
+  const sample = await mediaLibrary.readBytes(asset, offset, SAMPLE_BYTES);
+  return String(computeCrc32(sample));
 }
 
 const DIGEST_FUNCTIONS = {
@@ -76,7 +78,7 @@ export function getCachedDigest(asset, digestName, { fingerprints }) {
 }
 
 /**
- * Reads the file, and caches and returns its hex digest.
+ * Reads the file, and caches and returns its digest.
  *
  * @param {import('@/domain/model').PhotoAsset} asset
  * @param {DigestName} digestName

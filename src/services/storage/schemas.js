@@ -68,7 +68,7 @@ export const fingerprintSchema = v.object({
   sizeBytes: v.number(),
   modifiedAt: v.string(),
   sha256: v.optional(sha256),
-  sampleHash: v.optional(sha256),
+  sampleHash: v.optional(v.string()),
 });
 
 export const resultsHeaderSchema = v.object({
