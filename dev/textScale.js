@@ -3,7 +3,8 @@ import { MAX_FONT_SCALES, typography } from '@/theme';
 
 /**
  * Stands in for the system text size, which React Native Web lacks: it reports
- * `fontScale` and scales the generated CSS rule of each text style.
+ * `fontScale` and scales the generated CSS rule of each text style, which it
+ * recognizes by its size.
  */
 export function emulateTextScale(fontScale) {
   if (fontScale === 1) return;

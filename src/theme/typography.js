@@ -33,6 +33,7 @@ export const typography = {
   captionStrong: defineText(BOLD, 13, 18),
   label: defineCapitals(BOLD, 12, 16, 1),
   stamp: defineCapitals(BOLD, 11, 14, 1),
+  stampLarge: defineCapitals(BLACK, 17, 23, 1),
   // For cells of a fixed width: calendar days and chart axes.
   cell: defineText(BOLD, 14, 19),
 };
@@ -46,5 +47,6 @@ export const MAX_FONT_SCALES = {
   button: 1.5,
   buttonCompact: 1.7,
   stamp: 1.5,
+  stampLarge: 1,
   cell: 1.4,
 };

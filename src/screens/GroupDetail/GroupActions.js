@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Cell, Column, Row } from '@/components/atoms';
+import { Column, Row } from '@/components/atoms';
 import { Button, TextButton } from '@/components/molecules';
 import { useStores } from '@/store';
 
@@ -24,42 +24,44 @@ export function GroupActions({ group, nextGroup }) {
     }
   };
 
+  const openComparison = () =>
+    navigation.navigate('Viewer', { groupId: group.id, isComparing: true });
+
   return (
-    <Column gap="xs">
-      <Row canStack>
-        {group.kind === 'similar' && (
-          <Cell>
-            <Button
-              isCompact
-              variant="secondary"
-              icon="columns"
-              title={t('group.compare')}
-              onPress={() =>
-                navigation.navigate('Viewer', {
-                  groupId: group.id,
-                  isComparing: true,
-                })
-              }
-            />
-          </Cell>
-        )}
-        <Cell>
+    <Row canStack>
+      {group.kind === 'similar' && (
+        <Column isFlexible>
           <Button
             isCompact
             variant="secondary"
-            title={t('group.keepAll')}
-            onPress={keepAll}
+            title={t('group.compare')}
+            onPress={openComparison}
           />
-        </Cell>
-      </Row>
+        </Column>
+      )}
+      <Column isFlexible>
+        <Button
+          isCompact
+          variant="secondary"
+          title={t('group.keepAll')}
+          onPress={keepAll}
+        />
+      </Column>
       {nextGroup && (
         <TextButton
-          variant="bodyStrong"
           trailingIcon="chevronRight"
           title={t('group.next')}
           onPress={() => showGroup(nextGroup)}
         />
       )}
-    </Column>
+      {/* Keeps "Keep all" from moving under a finger that is tapping "Next group". */}
+      {!nextGroup && (
+        <TextButton
+          trailingIcon="chevronRight"
+          title={t('group.allGroups')}
+          onPress={navigation.goBack}
+        />
+      )}
+    </Row>
   );
 }

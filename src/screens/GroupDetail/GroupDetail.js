@@ -12,9 +12,6 @@ import { IdenticalMember } from './IdenticalMember';
 import { IdenticalPreview } from './IdenticalPreview';
 import { SimilarMember } from './SimilarMember';
 
-// Above this many members, the end of the list is too far away for the actions.
-const MAX_MEMBERS_ABOVE_ACTIONS = 6;
-
 function getColumnCount(group, bestAsset, isLargeText) {
   const isLandscapePair =
     group.memberIds.length === 2 && bestAsset.width > bestAsset.height;
@@ -32,7 +29,6 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
   const isHidden = hiddenGroups.isHidden(group);
   const isIdentical = group.kind === 'identical';
   const columnCount = getColumnCount(group, members[0].asset, isLargeText);
-  const isLongList = members.length > MAX_MEMBERS_ABOVE_ACTIONS;
 
   const openViewer = ({ asset }) =>
     navigation.navigate('Viewer', { groupId: group.id, assetId: asset.id });
@@ -72,9 +68,8 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
         renderItem: renderMember,
         keyExtractor: member => member.asset.id,
         numColumns: columnCount,
-        footer: !isLongList && actions,
       }}
-      footer={SELECTION_FOOTER}
+      footer={{ ...SELECTION_FOOTER, above: actions }}
       overlay={<ToastHost />}
     >
       {isHidden && (
@@ -91,7 +86,6 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
       {isIdentical && (
         <IdenticalPreview members={members} onView={openViewer} />
       )}
-      {isLongList && actions}
     </Screen>
   );
 });

@@ -37,7 +37,7 @@ function Field({ value, bestValue }) {
 }
 
 function getAspectRatio({ width, height }, columnCount) {
-  if (width < height) return 4 / 5;
+  if (width < height) return 1;
   return columnCount === 1 ? 2 : 4 / 3;
 }
 

@@ -13,7 +13,7 @@ export const useStyles = createUseStyles(
     fields: { rowGap: 2 },
     lockLink: { justifyContent: 'flex-start' },
     identicalCard: { marginTop: spacing.md, padding: 10 },
-    identicalContent: { alignItems: 'flex-start' },
+    identicalContent: { alignItems: isLargeText ? 'stretch' : 'flex-start' },
     identicalPhoto: {
       width: isNarrow && !isLargeText ? 84 : 104,
       height: 104,
@@ -22,7 +22,10 @@ export const useStyles = createUseStyles(
     identicalName: { marginRight: isLargeText ? 0 : spacing.xxl },
     leftCell: { paddingRight: spacing.xs, paddingBottom: spacing.lg },
     rightCell: { paddingLeft: spacing.xs, paddingBottom: spacing.lg },
-    fullCell: { paddingBottom: spacing.md },
+    fullCell: {
+      paddingTop: isLargeText ? spacing.md : 0,
+      paddingBottom: spacing.md,
+    },
     differingField: {
       maxWidth: '100%',
       paddingHorizontal: 3,

@@ -1,7 +1,11 @@
 import { createUseStyles, getOutline, spacing } from '@/theme';
 
-export const useStyles = createUseStyles(({ colors }) => ({
-  previews: { flexDirection: 'row', paddingVertical: spacing.xs },
+export const useStyles = createUseStyles(({ colors, isShort }) => ({
+  previews: {
+    display: isShort ? 'none' : 'flex',
+    flexDirection: 'row',
+    paddingVertical: spacing.xs,
+  },
   preview: {
     ...getOutline(colors),
     width: '25%',

@@ -20,7 +20,7 @@ function FolderRow({ folder, fileCount, sizeBytes, isExcluded, onToggle }) {
     formatBytes(sizeBytes),
   ]);
   return (
-    <Row canStack>
+    <Row canStack style={styles.folderRow}>
       <Row isFlexible>
         <Icon name="folder" size={16} />
         <Row canWrap isFlexible style={styles.folderText}>

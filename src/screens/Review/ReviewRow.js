@@ -18,7 +18,13 @@ const SectionRow = observer(function SectionRow({ row: { kind } }) {
   const isExcluded = isSimilar && review.exclusions.isSimilarExcluded;
   return (
     <Row canStack style={styles.section}>
-      <Row canWrap isFlexible accessible role="heading">
+      <Row
+        canWrap
+        isFlexible
+        accessible
+        role="heading"
+        style={styles.sectionTitle}
+      >
         <Stamp
           icon={KIND_ICONS[kind]}
           label={t(`common.${kind}`)}

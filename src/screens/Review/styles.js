@@ -1,14 +1,16 @@
 import { borderWidths, createUseStyles, spacing } from '@/theme';
 
-export const useStyles = createUseStyles(({ colors }) => ({
+export const useStyles = createUseStyles(({ colors, isLargeText }) => ({
   total: { alignItems: 'baseline' },
   folders: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
   },
+  folderRow: isLargeText ? { gap: 0, paddingBottom: spacing.lg } : {},
+  sectionTitle: { rowGap: spacing.xs },
   folderText: { alignItems: 'baseline', paddingVertical: spacing.xs },
-  section: { minHeight: 52, paddingVertical: spacing.xs },
+  section: { minHeight: 52, paddingVertical: 6 },
   groupRow: {
     borderLeftWidth: borderWidths.regular,
     borderRightWidth: borderWidths.regular,

@@ -5,6 +5,7 @@ import { Caption, Column, ProgressBar, Row, Text } from '@/components/atoms';
 import { Button } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useStores } from '@/store';
+import { useTheme } from '@/theme';
 import { formatCount } from '@/utils/format';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { PhaseList } from './PhaseList';
@@ -43,6 +44,7 @@ function ProgressFigures({
 
 export const RunningScan = observer(function RunningScan({ onCancel }) {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const { progress, run } = useStores().scan;
   // Releasing the lock rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -69,7 +71,7 @@ export const RunningScan = observer(function RunningScan({ onCancel }) {
         below: <Caption isCentered>{t('progress.note')}</Caption>,
       }}
     >
-      <ScannedPrints />
+      {!isShort && <ScannedPrints />}
       <ProgressFigures progress={progress} />
       <PhaseList phases={phases} progress={progress} />
     </Screen>

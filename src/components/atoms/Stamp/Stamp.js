@@ -38,7 +38,7 @@ export function Stamp({
     >
       {icon && <Icon name={icon} size={12} color={content} strokeWidth={3} />}
       <Text
-        variant={isLarge ? 'button' : 'stamp'}
+        variant={isLarge ? 'stampLarge' : 'stamp'}
         color={content}
         style={styles.label}
       >

@@ -11,6 +11,6 @@ export const styles = StyleSheet.create({
     paddingVertical: 2,
     pointerEvents: 'none',
   },
-  large: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  large: { paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

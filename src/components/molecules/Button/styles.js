@@ -9,7 +9,7 @@ import {
   spacing,
 } from '@/theme';
 
-export const useStyles = createUseStyles(({ colors }) => ({
+export const useStyles = createUseStyles(({ colors, isNarrow }) => ({
   button: {
     ...getOutline(colors, borderWidths.heavy),
     minHeight: 54,
@@ -24,7 +24,8 @@ export const useStyles = createUseStyles(({ colors }) => ({
   compactSecondary: {
     minHeight: MIN_TOUCH_SIZE,
     borderWidth: borderWidths.regular,
-    paddingHorizontal: spacing.md,
+    gap: 6,
+    paddingHorizontal: isNarrow ? 6 : spacing.md,
   },
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.danger },

@@ -10,7 +10,7 @@ export function EmptyState({ title, message, children, ...illustrationProps }) {
       <Text variant="headline" role="heading" isCentered>
         {title}
       </Text>
-      <Text color="textMuted" isCentered>
+      <Text color="textMuted" isCentered style={styles.message}>
         {message}
       </Text>
       {children}

@@ -48,6 +48,8 @@ export function Illustration({
   uris = [],
 }) {
   const { isNarrow, isShort, isLargeText } = useTheme();
+  // A screen that needs the compact size has no room at all on a short phone.
+  if (isCompact && isShort) return null;
   const pictureSize =
     isCompact || isNarrow || isShort || isLargeText
       ? PICTURE_SIZES.compact

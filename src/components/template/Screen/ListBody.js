@@ -5,12 +5,8 @@ import { useStyles } from './styles';
 // FlashList otherwise follows its first visible row when the order changes.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-/** A virtualized list between `children` and `end`. */
-export function ListBody({
-  list: { key, footer, ...listProps },
-  end,
-  children,
-}) {
+/** A virtualized list below `children`. */
+export function ListBody({ list: { key, footer, ...listProps }, children }) {
   const styles = useStyles();
   return (
     <FlashList
@@ -21,12 +17,7 @@ export function ListBody({
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={styles.listContent}
       ListHeaderComponent={<Column gap="md">{children}</Column>}
-      ListFooterComponent={
-        <Column gap="md" style={styles.listEnd}>
-          {footer}
-          {end}
-        </Column>
-      }
+      ListFooterComponent={<Column style={styles.listEnd}>{footer}</Column>}
     />
   );
 }

@@ -43,9 +43,10 @@ export function Screen({ header, list, footer, overlay, isFixed, children }) {
     if (list) {
       // The end of a long list is too far away for totals and warnings.
       return (
-        <ListBody list={list} end={below}>
+        <ListBody list={list}>
           {beside}
           {above}
+          {below}
           {children}
         </ListBody>
       );
