@@ -4,6 +4,10 @@ import { blendWithWhite } from './LumaImage';
 const MIN_PAPER_BRIGHTNESS = 2 / 3;
 const MAX_PAPER_CHROMA = 0.12;
 
+// A dark sheet is paper in the negative. Its limit is stricter, because shadows
+// are common in ordinary photos.
+const MIN_INVERTED_PAPER_BRIGHTNESS = 0.85;
+
 const MIN_PAPER_PIXEL_FRACTION = 0.4;
 
 /** Returns the pixels in the middle half of each axis. */
@@ -37,21 +41,26 @@ function estimateWhitePoint(pixels) {
   return whitePoint;
 }
 
-function isPaperPixel(pixel, whitePoint) {
+function isPaperPixel(pixel, whitePoint, minBrightness) {
   const red = pixel.red / whitePoint.red;
   const green = pixel.green / whitePoint.green;
   const blue = pixel.blue / whitePoint.blue;
   const minChannel = Math.min(red, green, blue);
   return (
-    minChannel >= MIN_PAPER_BRIGHTNESS &&
+    minChannel >= minBrightness &&
     Math.max(red, green, blue) - minChannel <= MAX_PAPER_CHROMA
   );
 }
 
-function hasPaperInCenter(thumbnail) {
-  const pixels = getCentralPixels(thumbnail);
+function invertPixel({ red, green, blue }) {
+  return { red: 255 - red, green: 255 - green, blue: 255 - blue };
+}
+
+function hasPaper(pixels, minBrightness) {
   const whitePoint = estimateWhitePoint(pixels);
-  const paperPixels = pixels.filter(pixel => isPaperPixel(pixel, whitePoint));
+  const paperPixels = pixels.filter(pixel =>
+    isPaperPixel(pixel, whitePoint, minBrightness),
+  );
   return paperPixels.length >= pixels.length * MIN_PAPER_PIXEL_FRACTION;
 }
 
@@ -73,5 +82,10 @@ function hasUniformBackground(cells) {
  * @param {Uint8Array} lumaCells The thumbnail's luma grid.
  */
 export function hasDocumentPixels(thumbnail, lumaCells) {
-  return hasUniformBackground(lumaCells) || hasPaperInCenter(thumbnail);
+  const pixels = getCentralPixels(thumbnail);
+  return (
+    hasUniformBackground(lumaCells) ||
+    hasPaper(pixels, MIN_PAPER_BRIGHTNESS) ||
+    hasPaper(pixels.map(invertPixel), MIN_INVERTED_PAPER_BRIGHTNESS)
+  );
 }

@@ -77,6 +77,14 @@ describe('hasDocumentPixels', () => {
     expect(fingerprint.hasDocumentPixels).toBe(true);
   });
 
+  it('is true for a dark sheet on a textured surface', () => {
+    const fingerprint = computeOverlayFingerprint((x, y) =>
+      toGray(y % 4 === 0 ? 220 : 25),
+    );
+
+    expect(fingerprint.hasDocumentPixels).toBe(true);
+  });
+
   it('is true for light text on a uniform dark background', () => {
     const fingerprint = computeFingerprint((x, y) =>
       toGray(y % 16 === 0 ? 220 : 20),
