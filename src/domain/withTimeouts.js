@@ -1,43 +1,35 @@
-import pTimeout from 'p-timeout';
 import { MediaLibraryError } from './MediaLibraryError';
 
-export const PERMISSION_TIMEOUT_MS = 10_000;
-export const THUMBNAIL_TIMEOUT_MS = 15_000;
+const PERMISSION_TIMEOUT_MS = 10_000;
+const THUMBNAIL_TIMEOUT_MS = 15_000;
 // Covers a read that is queued behind several 200 MB files on slow storage.
 export const READ_TIMEOUT_MS = 60_000;
 const STAT_TIMEOUT_PER_ASSET_MS = 20;
 
-function createTimeoutError(methodName, timeoutMs) {
-  return new MediaLibraryError(
-    'timeout',
-    `${methodName}: no response in ${timeoutMs} ms`,
-  );
-}
+// A timeout counts ticks instead of setting a deadline. A suspended app's
+// overdue timers fire on resume, and a deadline would then fail a healthy call.
+const TICK_MS = 1000;
 
-// A large library lists for minutes, so each page restarts the timeout.
-async function listAssetsWithTimeout(mediaLibrary, { signal, onProgress }) {
+/** `call` receives a function that restarts the timeout. */
+function callWithTimeout(methodName, timeoutMs, call) {
   let timer;
-  try {
-    return await new Promise((resolve, reject) => {
-      const restartTimer = () => {
-        clearTimeout(timer);
-        timer = setTimeout(
-          () => reject(createTimeoutError('listAssets', READ_TIMEOUT_MS)),
-          READ_TIMEOUT_MS,
-        );
-      };
-      const handleProgress = listedCount => {
-        restartTimer();
-        onProgress(listedCount);
-      };
-      restartTimer();
-      mediaLibrary
-        .listAssets({ signal, onProgress: handleProgress })
-        .then(resolve, reject);
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    let elapsedMs = 0;
+    timer = setInterval(() => {
+      elapsedMs += TICK_MS;
+      if (elapsedMs < timeoutMs) return;
+      reject(
+        new MediaLibraryError(
+          'timeout',
+          `${methodName}: no response in ${timeoutMs} ms`,
+        ),
+      );
+    }, TICK_MS);
+    const restartTimeout = () => {
+      elapsedMs = 0;
+    };
+    call(restartTimeout).then(resolve, reject);
+  }).finally(() => clearInterval(timer));
 }
 
 /**
@@ -48,12 +40,6 @@ async function listAssetsWithTimeout(mediaLibrary, { signal, onProgress }) {
  * @returns {import('@/services/interfaces').MediaLibrary}
  */
 export function withTimeouts(mediaLibrary) {
-  const limit = (methodName, timeoutMs, promise) =>
-    pTimeout(promise, {
-      milliseconds: timeoutMs,
-      fallback: () => Promise.reject(createTimeoutError(methodName, timeoutMs)),
-    });
-
   return {
     get deletionPolicy() {
       return mediaLibrary.deletionPolicy;
@@ -61,37 +47,41 @@ export function withTimeouts(mediaLibrary) {
     requestPermission: () => mediaLibrary.requestPermission(),
     openSystemSettings: () => mediaLibrary.openSystemSettings(),
     deleteAssets: assets => mediaLibrary.deleteAssets(assets),
-    listAssets: options => listAssetsWithTimeout(mediaLibrary, options),
     getPermissionStatus: () =>
-      limit(
-        'getPermissionStatus',
-        PERMISSION_TIMEOUT_MS,
+      callWithTimeout('getPermissionStatus', PERMISSION_TIMEOUT_MS, () =>
         mediaLibrary.getPermissionStatus(),
       ),
+    // A large library lists for minutes, so each page restarts the timeout.
+    listAssets: ({ signal, onProgress }) =>
+      callWithTimeout('listAssets', READ_TIMEOUT_MS, restartTimeout =>
+        mediaLibrary.listAssets({
+          signal,
+          onProgress: listedCount => {
+            restartTimeout();
+            onProgress(listedCount);
+          },
+        }),
+      ),
     statAssets: assets =>
-      limit(
+      callWithTimeout(
         'statAssets',
         READ_TIMEOUT_MS + assets.length * STAT_TIMEOUT_PER_ASSET_MS,
-        mediaLibrary.statAssets(assets),
+        () => mediaLibrary.statAssets(assets),
       ),
     hashAsset: asset =>
-      limit('hashAsset', READ_TIMEOUT_MS, mediaLibrary.hashAsset(asset)),
+      callWithTimeout('hashAsset', READ_TIMEOUT_MS, () =>
+        mediaLibrary.hashAsset(asset),
+      ),
     readBytes: (asset, offset, length) =>
-      limit(
-        'readBytes',
-        READ_TIMEOUT_MS,
+      callWithTimeout('readBytes', READ_TIMEOUT_MS, () =>
         mediaLibrary.readBytes(asset, offset, length),
       ),
     readThumbnail: asset =>
-      limit(
-        'readThumbnail',
-        THUMBNAIL_TIMEOUT_MS,
+      callWithTimeout('readThumbnail', THUMBNAIL_TIMEOUT_MS, () =>
         mediaLibrary.readThumbnail(asset),
       ),
     clearThumbnailCache: () =>
-      limit(
-        'clearThumbnailCache',
-        THUMBNAIL_TIMEOUT_MS,
+      callWithTimeout('clearThumbnailCache', THUMBNAIL_TIMEOUT_MS, () =>
         mediaLibrary.clearThumbnailCache(),
       ),
   };

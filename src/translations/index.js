@@ -9,3 +9,8 @@ i18next.use(initReactI18next).init({
   // React renders strings as text, so escaping would corrupt file names.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own formatter caches an Intl.NumberFormat for every distinct set of
+// interpolated values, which would leak native objects throughout a scan.
+const numberFormat = new Intl.NumberFormat('en');
+i18next.services.formatter.add('number', value => numberFormat.format(value));

@@ -1,6 +1,7 @@
 import '@/translations';
 import {
   formatBytes,
+  formatCount,
   formatDate,
   formatDimensions,
   formatShare,
@@ -39,5 +40,19 @@ describe('missing values', () => {
     expect(formatDimensions({ width: 0, height: 0 })).toBe(
       'Dimensions unknown',
     );
+  });
+});
+
+describe('formatCount', () => {
+  it('groups digits', () => {
+    expect(formatCount(12_480)).toBe('12,480');
+  });
+
+  it('creates no Intl.NumberFormat for a new value', () => {
+    const numberFormat = jest.spyOn(Intl, 'NumberFormat');
+
+    formatCount(987_654);
+
+    expect(numberFormat).not.toHaveBeenCalled();
   });
 });

@@ -108,6 +108,16 @@ describe.each(['android', 'ios'])('buying on %s', platform => {
     expect(await buyAndGetEvents()).toEqual([{ type: 'failed', reason }]);
   });
 
+  it('restores a product that the account already owns', async () => {
+    const { billing, events } = await launchBilling();
+    store.ownedPurchases = [store.buildPurchase()];
+    store.purchaseOutcome = 'already-owned';
+
+    await billing.buy();
+
+    expect(events).toEqual([{ ...PURCHASED, type: 'restored' }]);
+  });
+
   it('reports a failed connection as unreachable', async () => {
     store.isBillingAvailable = false;
 

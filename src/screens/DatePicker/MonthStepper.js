@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/components/atoms';
 import { IconButton } from '@/components/molecules';
 import { DAY_FORMAT } from '@/domain/scan/scanFilter';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useStyles } from './styles';
 
 export function MonthStepper({ day, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const month = moment(day).format(t('format.month'));
+  useAnnouncement(month);
   const moveBy = (amount, unit) =>
     onChange(moment(day).add(amount, unit).format(DAY_FORMAT));
   return (
@@ -25,11 +28,11 @@ export function MonthStepper({ day, onChange }) {
       <Text
         variant="metricCompact"
         role="heading"
-        aria-live="polite"
+
         isCentered
         isFlexible
       >
-        {moment(day).format(t('format.month'))}
+        {month}
       </Text>
       <IconButton
         icon="chevronRight"

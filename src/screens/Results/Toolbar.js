@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Spacer } from '@/components/atoms';
+import { Column, Row } from '@/components/atoms';
 import { Button, TextButton } from '@/components/molecules';
 import { useStores } from '@/store';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -51,7 +51,7 @@ export const Toolbar = observer(function Toolbar() {
         </Column>
         <Button isCompact variant="secondary" {...clearProps} />
       </Row>
-      <Row canWrap>
+      <Row canWrap isSpread>
         <TextButton
           leadingIcon="arrowUpDown"
           color="textMuted"
@@ -61,7 +61,7 @@ export const Toolbar = observer(function Toolbar() {
             results.setOrder(results.order === 'largest' ? 'newest' : 'largest')
           }
         />
-        <Spacer />
+
         {skippedCount > 0 && (
           <TextButton
             leadingIcon="circleAlert"

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/atoms';
 import { useStores } from '@/store';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 function getMessage({ parsedFilter, listingState, matchCount, assets }, t) {
   if (!parsedFilter.isValid) return t('options.invalid');
@@ -15,13 +16,15 @@ function getMessage({ parsedFilter, listingState, matchCount, assets }, t) {
 export const MatchCount = observer(function MatchCount() {
   const { t } = useTranslation();
   const { scanOptions } = useStores();
+  const message = getMessage(scanOptions, t);
+  useAnnouncement(message);
   return (
     <Caption
       isCentered
-      aria-live="polite"
+
       color={scanOptions.canStart ? 'textMuted' : 'danger'}
     >
-      {getMessage(scanOptions, t)}
+      {message}
     </Caption>
   );
 });

@@ -38,11 +38,10 @@ function PhaseRow({ title, status, detail }) {
           {status === 'active' && <Spinner size={16} />}
         </View>
       )}
-      <Row canWrap isFlexible>
+      <Row canWrap isSpread isFlexible>
         <Text
           variant={status === 'active' ? 'bodyStrong' : 'body'}
           color={status === 'waiting' ? 'textMuted' : 'text'}
-          isFlexible
         >
           {title}
         </Text>

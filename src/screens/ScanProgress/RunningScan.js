@@ -25,7 +25,7 @@ function ProgressFigures({
   const isTotalKnown = percent !== null;
   return (
     <Column gap="xs">
-      <Row canWrap accessible style={styles.figures}>
+      <Row canWrap isSpread accessible style={styles.figures}>
         <Text variant="display">
           {isTotalKnown
             ? t('format.percent', { value: percent })

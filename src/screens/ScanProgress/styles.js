@@ -1,7 +1,7 @@
 import { createUseStyles, getDividedRow, getOutline } from '@/theme';
 
 export const useStyles = createUseStyles(({ colors }) => ({
-  figures: { alignItems: 'baseline', justifyContent: 'space-between' },
+  figures: { alignItems: 'baseline' },
   phaseRow: getDividedRow(colors),
   phaseBox: {
     ...getOutline(colors),

@@ -1,4 +1,5 @@
 import {
+  ErrorCode,
   fetchProducts,
   finishTransaction,
   getAvailablePurchases,
@@ -67,7 +68,10 @@ export class StoreBilling {
         this.emitEvent({ type: 'failed', reason: 'refused' });
       }
     } catch (error) {
-      this.emitEvent(convertErrorToEvent(error));
+      const isRestored =
+        error.code === ErrorCode.AlreadyOwned &&
+        (await this.reportExistingPurchase().catch(() => false));
+      if (!isRestored) this.emitEvent(convertErrorToEvent(error));
     }
   }
 

@@ -12,11 +12,16 @@ export function Column({ gap, isFlexible, style, ...props }) {
   );
 }
 
-/** A horizontal layout. With `canStack`, it becomes vertical at large text sizes. */
+/**
+ * A horizontal layout. With `canStack`, it becomes vertical at large text sizes.
+ * With `canWrap`, use `isSpread` instead of a flexible child, which Yoga would
+ * shrink rather than wrap.
+ */
 export function Row({
   gap = 'sm',
   canStack,
   canWrap,
+  isSpread,
   isFlexible,
   style,
   ...props
@@ -30,6 +35,7 @@ export function Row({
         canWrap
           ? [styles.wrapping, { columnGap: spacing[gap] }]
           : { gap: spacing[gap] },
+        isSpread && styles.spread,
         style,
       ]}
       {...props}

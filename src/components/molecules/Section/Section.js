@@ -10,8 +10,8 @@ export function Section({
 }) {
   return (
     <Column gap={gap}>
-      <Row canWrap>
-        <Text variant={variant} role="heading" isFlexible>
+      <Row canWrap isSpread>
+        <Text variant={variant} role="heading">
           {title}
         </Text>
         {trailing}

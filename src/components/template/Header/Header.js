@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption, Column, Row, Text } from '@/components/atoms';
+import { Caption, Row, Text } from '@/components/atoms';
 import { IconButton } from '@/components/molecules';
 import { useStyles } from './styles';
 
@@ -23,17 +23,17 @@ export function Header({ title, detail, onBack, onClose, children }) {
         )}
         <Row
           canWrap
+          isSpread
           style={[styles.titles, !onBack && !onClose && styles.titlesAtEdge]}
         >
-          <Column isFlexible>
-            {typeof title === 'string' ? (
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
-            ) : (
-              title
-            )}
-          </Column>
+          {typeof title === 'string' ? (
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+
           {typeof detail === 'string' ? <Caption>{detail}</Caption> : detail}
         </Row>
         {children}
