@@ -1,4 +1,4 @@
-import { READ_TIMEOUT_MS, withTimeouts } from './withTimeouts';
+import { withTimeouts } from './withTimeouts';
 
 jest.useFakeTimers();
 

@@ -12,6 +12,7 @@ import * as screens from '@/screens';
 import { useStores } from '@/store';
 import { useTheme } from '@/theme';
 import { createResetAction } from '@/utils/createResetAction';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { styles } from './styles';
 
 const Stack = createStackNavigator();
@@ -90,6 +91,7 @@ export const RootNavigator = observer(function RootNavigator() {
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Privacy" component={screens.Privacy} />
       </Stack.Navigator>
+      <DoubleTapGuard navigationRef={navigationRef} />
     </NavigationContainer>
   );
 });

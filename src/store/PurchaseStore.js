@@ -1,9 +1,9 @@
 import { action, makeObservable, observable, runInAction } from 'mobx';
 import pTimeout from 'p-timeout';
 
-export const PRODUCT_TIMEOUT_MS = 20_000;
+const PRODUCT_TIMEOUT_MS = 20_000;
 // A restore can include the store's sign-in dialog.
-export const RESTORE_TIMEOUT_MS = 120_000;
+const RESTORE_TIMEOUT_MS = 120_000;
 
 /** @type {import('@/domain/model').Entitlement} */
 const FREE_ENTITLEMENT = {

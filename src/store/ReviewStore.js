@@ -51,6 +51,17 @@ export class ReviewStore {
     return this.mediaLibrary.deletionPolicy.supportsTrash;
   }
 
+  /** Apple Photos, the only library with a trash, also has cloud-only and multi-file assets. */
+  get isApplePhotosLibrary() {
+    return this.supportsTrash;
+  }
+
+  get hasInvisibleFiles() {
+    return [...this.check.inspections.values()].some(
+      ({ state }) => state === 'invisible',
+    );
+  }
+
   /** The verified plan before "Leave out". */
   get allEntries() {
     return verifyPlan(

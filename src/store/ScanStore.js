@@ -2,7 +2,7 @@ import { action, makeObservable, observable, when } from 'mobx';
 import { runScan } from '@/domain/scan/runScan';
 import { Scheduler } from '@/domain/Scheduler';
 
-export const PROGRESS_INTERVAL_MS = 100;
+const PROGRESS_INTERVAL_MS = 100;
 
 const FAILURE_REASONS = [
   'permissionDenied',

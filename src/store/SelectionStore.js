@@ -45,6 +45,12 @@ export class SelectionStore {
     return { fileCount, similarCount, sizeBytes };
   }
 
+  /** For reacting to any change, also one that leaves the totals equal. */
+  get changeCount() {
+    this.tableAtom.reportObserved();
+    return this.table.changeCount;
+  }
+
   /** An observer that calls this reacts only to this group's selection. */
   getSelectedIds(groupId) {
     return computed(() => {
@@ -131,7 +137,7 @@ export class SelectionStore {
 
   expireUndo() {
     this.undoGeneration += 1;
-    this.stores.toast.dismiss();
+    this.stores.toast.dismissAll();
   }
 
   /** @param {SelectionTable} table From `tableFactory`. */

@@ -5,13 +5,15 @@ import { action, makeObservable, observable } from 'mobx';
  * @property {number} id
  * @property {string} message
  * @property {() => void} [onUndo]
- * @property {boolean} [isPersistent] Stays until it is dismissed or replaced.
+ * @property {boolean} [isPersistent] Has no timeout, and returns after a
+ *   temporary toast.
  */
 
-/** The one visible toast. It outlives the screen that showed it. */
+/** The one visible toast. It can outlive the screen that showed it. */
 export class ToastStore {
   /** @type {Toast | null} */
   current = null;
+  persistentToast = null;
   nextId = 1;
 
   constructor() {
@@ -19,6 +21,7 @@ export class ToastStore {
       current: observable.ref,
       show: action,
       dismiss: action.bound,
+      dismissAll: action.bound,
     });
   }
 
@@ -26,9 +29,16 @@ export class ToastStore {
   show(toast) {
     this.current = { ...toast, id: this.nextId };
     this.nextId += 1;
+    if (toast.isPersistent) this.persistentToast = this.current;
   }
 
   dismiss() {
+    if (this.current === this.persistentToast) this.persistentToast = null;
+    this.current = this.persistentToast;
+  }
+
+  dismissAll() {
+    this.persistentToast = null;
     this.current = null;
   }
 }

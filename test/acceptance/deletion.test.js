@@ -71,6 +71,18 @@ describe('Review', () => {
     expect(getControl('Delete 1 file')).toBeOnTheScreen();
   });
 
+  it('offers to widen access when files are only invisible', async () => {
+    const { mediaLibrary } = await launchAndScan({ files });
+    mediaLibrary.permissionStatus = 'partial';
+
+    await tap('Review deletion');
+
+    expect(
+      screen.getByText(/can now see only the photos you chose/),
+    ).toBeOnTheScreen();
+    expect(getControl('Open settings')).toBeOnTheScreen();
+  });
+
   it('unblocks a group once another copy is kept', async () => {
     const app = await launchAndScan({ files });
     app.mediaLibrary.removeFile('a1');

@@ -27,7 +27,7 @@ describe('Reports', () => {
 
   it.each([
     ['img', '20% of 10 KB can be recovered'],
-    ['button', 'Camera: 4 KB, 2 KB recoverable'],
+    ['button', 'Camera: 4 KB, 2 KB recoverable, 50%'],
     ['radio', 'Mar 2026: 4 KB, 2 KB recoverable'],
   ])('gives a screen reader the %s "%s"', async (role, label) => {
     await openReportsFromResults();

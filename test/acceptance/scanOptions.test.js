@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildCopies, buildFile } from '../builders';
 import { waitForever } from '../createTestStores';
-import { getControl, getHeading, launchApp, tap, typeText } from './appDriver';
+import {
+  getControl,
+  getHeading,
+  launchApp,
+  returnToForeground,
+  tap,
+  typeText,
+} from './appDriver';
 
 const files = [
   ...buildCopies('copy', 2, { sizeBytes: 3000 }),
@@ -61,6 +68,20 @@ describe('Scan Options', () => {
     await typeText('Minimum size in MB', '9');
 
     await tap('Reset');
+
+    expect(screen.getByText('3 of 3 photos match')).toBeOnTheScreen();
+  });
+
+  it('counts again when access is granted', async () => {
+    const { mediaLibrary } = await launchApp({
+      files,
+      isPremium: true,
+      permissionStatus: 'partial',
+    });
+    await tap('Start scan');
+    mediaLibrary.permissionStatus = 'full';
+
+    await returnToForeground();
 
     expect(screen.getByText('3 of 3 photos match')).toBeOnTheScreen();
   });

@@ -68,6 +68,16 @@ describe('the dev entry point', () => {
       assert.equal(await getLabel(app, /^Similar/, 'tab'), 'Similar 4');
     }));
 
+  it('hides one group on a double tap of Keep all', () =>
+    withApp(async app => {
+      await app.openResults();
+      await app.tap(/^IMG_4102.jpg: /);
+      await app.find('Keep all').dblclick({ delay: 30 });
+      await app.restart();
+
+      assert.equal(await getLabel(app, /groups$/, 'group'), '5 groups');
+    }));
+
   it('deletes from a loaded directory in memory only', testContext =>
     withApp(async app => {
       const directory = createPhotoDirectory(testContext);

@@ -27,10 +27,7 @@ async function advancePastTimeouts(promise) {
   return promise;
 }
 
-// The progress interval would fire thousands of times on the fake clock.
-beforeEach(() =>
-  jest.useFakeTimers({ doNotFake: ['setInterval', 'clearInterval'] }),
-);
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('a scan', () => {

@@ -12,7 +12,7 @@ import { sumSizeBytes } from '@/domain/collections';
 export const MONTHS_PER_YEAR = 12;
 
 /** Returns `year × 12 + month` in local time, or null for an unknown date. */
-export function getMonthIndex({ createdAt }) {
+function getMonthIndex({ createdAt }) {
   if (createdAt === null) return null;
   const date = new Date(createdAt);
   return date.getFullYear() * MONTHS_PER_YEAR + date.getMonth();

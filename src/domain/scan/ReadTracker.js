@@ -4,7 +4,7 @@ import { ScanError } from './ScanError';
 
 // Native reads share a queue, so one call that never returns times out every
 // later call too. This many timeouts in a row fail the scan.
-export const MAX_CONSECUTIVE_TIMEOUTS = 12;
+const MAX_CONSECUTIVE_TIMEOUTS = 12;
 
 /** Records the files that a scan skips, and decides when errors fail it. */
 export class ReadTracker {

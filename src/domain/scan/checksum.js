@@ -4,11 +4,11 @@ import { buf as computeCrc32 } from 'crc-32';
 import { MediaLibraryError } from '@/domain/MediaLibraryError';
 
 // A native hash reports no progress and cannot be cancelled.
-export const MAX_NATIVE_HASH_BYTES = 200_000_000;
+const MAX_NATIVE_HASH_BYTES = 200_000_000;
 export const CHUNK_BYTES = 4 * 1024 * 1024;
 // Hermes hashes about 2.4 MB/s, so one slice takes about 14 ms.
 const SLICE_BYTES = 32 * 1024;
-export const SAMPLE_BYTES = 4096;
+const SAMPLE_BYTES = 4096;
 
 async function hashInChunks(asset, { mediaLibrary, scheduler, onBytesHashed }) {
   const hash = sha256.create();

@@ -4,7 +4,7 @@ import { compareBestFirst } from '@/domain/selection/bestCopy';
 import { computeDigest, getCachedDigest } from './checksum';
 
 // Uncompressed RAW files of one camera all share a size above this.
-export const SAMPLING_THRESHOLD_BYTES = 8_000_000;
+const SAMPLING_THRESHOLD_BYTES = 8_000_000;
 
 // The native side hashes one file at a time. A short queue keeps it busy while
 // JavaScript handles the previous result.

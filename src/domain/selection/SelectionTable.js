@@ -13,6 +13,7 @@ export class SelectionTable {
   fileCount = 0;
   similarCount = 0;
   sizeBytes = 0;
+  changeCount = 0;
 
   /** @param {import('@/domain/results/ScanResults').ScanResults} results */
   constructor(results) {
@@ -32,6 +33,7 @@ export class SelectionTable {
     const previous = this.entriesByGroupId.get(group.id);
     const sizeBytes = sumSizeBytes(this.results.getAssets([...selectedIds]));
     const countChange = selectedIds.size - (previous?.selectedIds.size ?? 0);
+    this.changeCount += 1;
     this.fileCount += countChange;
     this.similarCount += group.kind === 'similar' ? countChange : 0;
     this.sizeBytes += sizeBytes - (previous?.sizeBytes ?? 0);

@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { Cell, Row } from '@/components/atoms';
 import { Banner } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
+import { splitIntoChunks } from '@/domain/collections';
 import { useStores } from '@/store';
 import { useTheme } from '@/theme';
 import { SELECTION_FOOTER } from '../common/selectionFooter';
@@ -11,6 +13,7 @@ import { GroupActions } from './GroupActions';
 import { IdenticalMember } from './IdenticalMember';
 import { IdenticalPreview } from './IdenticalPreview';
 import { SimilarMember } from './SimilarMember';
+import { useStyles } from './styles';
 
 function getColumnCount(group, bestAsset, isLargeText) {
   const isLandscapePair =
@@ -18,8 +21,13 @@ function getColumnCount(group, bestAsset, isLargeText) {
   return group.kind === 'identical' || isLargeText || isLandscapePair ? 1 : 2;
 }
 
-const GroupMembers = observer(function GroupMembers({ group, navigation }) {
+const GroupMembers = observer(function GroupMembers({
+  group,
+  isBlocked,
+  navigation,
+}) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isLargeText } = useTheme();
   const { results, selection, hiddenGroups } = useStores();
   const toggleMember = useToggleMember(group);
@@ -33,15 +41,21 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
   const openViewer = ({ asset }) =>
     navigation.navigate('Viewer', { groupId: group.id, assetId: asset.id });
   const Member = isIdentical ? IdenticalMember : SimilarMember;
-  const renderMember = ({ item, index }) => (
-    <Member
-      member={item}
-      index={index}
-      columnCount={columnCount}
-      bestAsset={members[0].asset}
-      onToggle={toggleMember}
-      onView={openViewer}
-    />
+  const renderRow = ({ item: rowMembers }) => (
+    <Row canStack style={styles.memberRow}>
+      {rowMembers.map((member, index) => (
+        <Cell key={index}>
+          <Member
+            member={member}
+            columnCount={columnCount}
+            bestAsset={members[0].asset}
+            onToggle={toggleMember}
+            onView={openViewer}
+          />
+        </Cell>
+      ))}
+      {rowMembers.length < columnCount && <Cell />}
+    </Row>
   );
   const actions = !isHidden && (
     <GroupActions group={group} nextGroup={siblings[groupIndex + 1]} />
@@ -63,11 +77,10 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
         />
       }
       list={{
-        key: `${group.id}:${columnCount}`,
-        data: members,
-        renderItem: renderMember,
-        keyExtractor: member => member.asset.id,
-        numColumns: columnCount,
+        key: group.id,
+        data: splitIntoChunks(members, columnCount),
+        renderItem: renderRow,
+        keyExtractor: ([member]) => member.asset.id,
       }}
       footer={{ ...SELECTION_FOOTER, above: actions }}
       overlay={<ToastHost />}
@@ -83,6 +96,14 @@ const GroupMembers = observer(function GroupMembers({ group, navigation }) {
           }}
         />
       )}
+      {isBlocked && (
+        <Banner
+          tone="danger"
+          icon="triangleAlert"
+          title={t('group.blockedTitle')}
+          message={t('group.blockedMessage')}
+        />
+      )}
       {isIdentical && (
         <IdenticalPreview members={members} onView={openViewer} />
       )}
@@ -96,5 +117,11 @@ export const GroupDetail = observer(function GroupDetail({
 }) {
   const group = useStores().results.data.getGroup(route.params.groupId);
   // A deletion can remove the group while this screen is still below Review.
-  return group ? <GroupMembers group={group} navigation={navigation} /> : null;
+  return group ? (
+    <GroupMembers
+      group={group}
+      isBlocked={group.id === route.params.blockedGroupId}
+      navigation={navigation}
+    />
+  ) : null;
 });

@@ -43,7 +43,6 @@ function getAspectRatio({ width, height }, columnCount) {
 
 export function SimilarMember({
   member,
-  index,
   columnCount,
   bestAsset,
   onToggle,
@@ -52,14 +51,12 @@ export function SimilarMember({
   const styles = useStyles();
   const fields = formatFields(member.asset);
   const bestFields = formatFields(bestAsset);
-  const cellStyles =
-    columnCount === 1 ? [styles.fullCell] : [styles.leftCell, styles.rightCell];
   return (
     <Column
       gap="sm"
       role="group"
       aria-label={member.asset.filename}
-      style={cellStyles[index % columnCount]}
+      style={styles.similarMember}
     >
       <View>
         <MemberPhoto

@@ -20,9 +20,8 @@ export const useStyles = createUseStyles(
     },
     // Keeps the name clear of the checkbox.
     identicalName: { marginRight: isLargeText ? 0 : spacing.xxl },
-    leftCell: { paddingRight: spacing.xs, paddingBottom: spacing.lg },
-    rightCell: { paddingLeft: spacing.xs, paddingBottom: spacing.lg },
-    fullCell: {
+    memberRow: { alignItems: 'stretch' },
+    similarMember: {
       paddingTop: isLargeText ? spacing.md : 0,
       paddingBottom: spacing.md,
     },

@@ -17,7 +17,7 @@ export const Home = observer(function Home({ navigation }) {
 
   // A toast belongs to the flow that the user has just left.
   useEffect(
-    () => navigation.addListener('focus', toast.dismiss),
+    () => navigation.addListener('focus', toast.dismissAll),
     [navigation, toast],
   );
 

@@ -13,6 +13,9 @@ export const OutcomeBanners = observer(function OutcomeBanners({ outcome }) {
     onPress: () => deletion.retrySettlement(),
   };
   const { supportsTrash } = review;
+  const recoveryKey = supportsTrash
+    ? 'outcome.keptMissingTrash'
+    : 'outcome.keptMissingPermanent';
   return (
     <>
       {!outcome.isSettled && (
@@ -29,9 +32,7 @@ export const OutcomeBanners = observer(function OutcomeBanners({ outcome }) {
           icon="triangleAlert"
           title={t('outcome.keptMissingTitle')}
           message={t(
-            supportsTrash
-              ? 'outcome.keptMissingTrash'
-              : 'outcome.keptMissingPermanent',
+            permission.isPartial ? 'outcome.keptMissingPartial' : recoveryKey,
           )}
         />
       )}

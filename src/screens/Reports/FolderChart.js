@@ -20,9 +20,10 @@ function FolderBar({ name, share, maxBytes, isActive, icon, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { totalBytes, recoverableBytes } = share;
+  const percent = formatShare(recoverableBytes / totalBytes);
   return (
     <Touchable
-      label={getShareLabel(name, share, t)}
+      label={`${getShareLabel(name, share, t)}, ${percent}`}
       onPress={onPress}
       style={styles.folder}
     >
@@ -40,7 +41,7 @@ function FolderBar({ name, share, maxBytes, isActive, icon, onPress }) {
             t('reports.recoverableSize', {
               size: formatBytes(recoverableBytes),
             }),
-            formatShare(recoverableBytes / totalBytes),
+            percent,
           ])}
         </Caption>
       )}

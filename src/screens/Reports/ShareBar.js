@@ -15,7 +15,7 @@ export function getShareLabel(name, { totalBytes, recoverableBytes }, t) {
   });
 }
 
-/** A bar of `share.totalBytes` out of `maxBytes`, with the recoverable part at its tip. */
+/** A bar of `share.totalBytes` out of `maxBytes`, with the recoverable part at its end. */
 export function ShareBar({
   share: { totalBytes, recoverableBytes },
   maxBytes,
@@ -30,7 +30,7 @@ export function ShareBar({
   const barStyle = isVertical
     ? { height: length }
     : [styles.horizontalBar, { width: length }];
-  const tip = isVertical
+  const recoverableRect = isVertical
     ? { width: '100%', height: toPercent(fraction) }
     : {
         x: toPercent(1 - fraction),
@@ -40,7 +40,7 @@ export function ShareBar({
   return (
     <View style={[styles.bar, barStyle]}>
       <Svg width="100%" height="100%">
-        <Rect {...tip} fill={colors.primary} />
+        <Rect {...recoverableRect} fill={colors.primary} />
       </Svg>
     </View>
   );

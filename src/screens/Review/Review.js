@@ -1,3 +1,4 @@
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ const FOOTER = {
 
 export const Review = observer(function Review({ navigation }) {
   const { t } = useTranslation();
-  const { review, deletion } = useStores();
+  const { review, deletion, selection } = useStores();
   const { entries, exclusions } = review;
   const rows = useMemo(
     () => buildReviewRows(entries, exclusions),
@@ -34,6 +35,18 @@ export const Review = observer(function Review({ navigation }) {
     review.open();
     return () => review.close();
   }, [review]);
+
+  // The viewer, opened from here, can change the selection.
+  useEffect(
+    () =>
+      reaction(
+        () => selection.changeCount,
+        () => {
+          if (!deletion.isBusy) review.refresh();
+        },
+      ),
+    [selection, deletion, review],
+  );
 
   // Leaving is refused until the deletion has an outcome.
   useEffect(

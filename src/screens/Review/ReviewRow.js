@@ -45,13 +45,15 @@ const SectionRow = observer(function SectionRow({ row: { kind } }) {
   );
 });
 
-function BlockedRow({ row: { groupId } }) {
+const BlockedRow = observer(function BlockedRow({ row: { groupId } }) {
+  const { isPartial } = useStores().permission;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const action = {
     title: t('review.blockedAction'),
-    onPress: () => navigation.popTo('GroupDetail', { groupId }),
+    onPress: () =>
+      navigation.popTo('GroupDetail', { groupId, blockedGroupId: groupId }),
   };
   return (
     <View style={[styles.groupRow, styles.firstGroupRow]}>
@@ -59,12 +61,14 @@ function BlockedRow({ row: { groupId } }) {
         tone="danger"
         icon="triangleAlert"
         title={t('review.blocked')}
-        message={t('review.blockedHint')}
+        message={t(
+          isPartial ? 'review.blockedPartialHint' : 'review.blockedHint',
+        )}
         action={action}
       />
     </View>
   );
-}
+});
 
 const TRAILING_BY_TYPE = {
   kept: <MemberStamp isSelected={false} />,

@@ -5,13 +5,21 @@ import { Banner, IconNote } from '@/components/molecules';
 import { useStores } from '@/store';
 import { formatBytes } from '@/utils/format';
 import { useAnnouncement } from '@/utils/useAnnouncement';
+import { useAccessAction } from '../common/useAccessAction';
 import { FolderSummary } from './FolderSummary';
 import { useStyles } from './styles';
 
 export const ReviewSummary = observer(function ReviewSummary() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entries, sizeBytes, dialogCount, supportsTrash } = useStores().review;
+  const {
+    entries,
+    sizeBytes,
+    dialogCount,
+    hasInvisibleFiles,
+    isApplePhotosLibrary,
+  } = useStores().review;
+  const accessAction = useAccessAction();
   const rejectedCount = entries.reduce(
     (count, entry) => count + entry.rejections.length,
     0,
@@ -37,7 +45,12 @@ export const ReviewSummary = observer(function ReviewSummary() {
           tone="warning"
           icon="triangleAlert"
           title={t('review.rejected', { count: rejectedCount })}
-          message={t('review.rejectedMessage')}
+          message={t(
+            hasInvisibleFiles
+              ? 'review.invisibleMessage'
+              : 'review.rejectedMessage',
+          )}
+          action={hasInvisibleFiles && accessAction}
         />
       )}
       {dialogCount > 1 && (
@@ -48,8 +61,8 @@ export const ReviewSummary = observer(function ReviewSummary() {
           message={t('review.dialogsMessage')}
         />
       )}
-      {/* Only iOS, the library with a trash, stores several files in one asset. */}
-      {supportsTrash && (
+
+      {isApplePhotosLibrary && (
         <IconNote
           icon="info"
           variant="caption"

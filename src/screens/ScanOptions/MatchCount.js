@@ -15,8 +15,10 @@ function getMessage({ parsedFilter, listingState, matchCount, assets }, t) {
 
 export const MatchCount = observer(function MatchCount() {
   const { t } = useTranslation();
-  const { scanOptions } = useStores();
-  const message = getMessage(scanOptions, t);
+  const { scanOptions, permission } = useStores();
+  const message = permission.isGranted
+    ? getMessage(scanOptions, t)
+    : t('welcome.deniedTitle');
   useAnnouncement(message);
   return (
     <Caption

@@ -12,6 +12,7 @@ import {
 } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useStores } from '@/store';
+import { useAccessAction } from '../common/useAccessAction';
 import { DateFields } from './DateFields';
 import { FolderRow } from './FolderRow';
 import { MatchCount } from './MatchCount';
@@ -25,13 +26,14 @@ const renderFolder = ({ item }) => (
 export const ScanOptions = observer(function ScanOptions({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { scanOptions, scan } = useStores();
+  const { scanOptions, scan, permission } = useStores();
+  const accessAction = useAccessAction();
   const { similarityEnabled } = scanOptions.form;
 
   useEffect(() => {
     scanOptions.open();
     return () => scanOptions.close();
-  }, [scanOptions]);
+  }, [scanOptions, permission.status]);
 
   const startScan = () => {
     scan.start(scanOptions.options);
@@ -59,12 +61,14 @@ export const ScanOptions = observer(function ScanOptions({ navigation }) {
         ),
       }}
       footer={{
-        action: (
+        action: permission.isGranted ? (
           <Button
             title={t('common.startScan')}
             isDisabled={!scanOptions.canStart}
             onPress={startScan}
           />
+        ) : (
+          <Button {...accessAction} />
         ),
         below: <MatchCount />,
       }}

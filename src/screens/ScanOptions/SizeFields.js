@@ -9,6 +9,9 @@ import { useTheme } from '@/theme';
 import { FieldError } from './FieldError';
 import { useStyles } from './styles';
 
+// Keeps the value within the range that can be stored and displayed.
+const MAX_TEXT_LENGTH = 12;
+
 function SizeField({ prefix, label, hasError, ...inputProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,6 +32,7 @@ function SizeField({ prefix, label, hasError, ...inputProps }) {
         <TextInput
           aria-label={label}
           inputMode="decimal"
+          maxLength={MAX_TEXT_LENGTH}
           enterKeyHint="done"
           placeholder={t('options.noLimit')}
           placeholderTextColor={colors.textMuted}

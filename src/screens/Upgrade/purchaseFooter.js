@@ -27,10 +27,9 @@ const PurchaseStatus = observer(function PurchaseStatus() {
 
 function ICloudNote() {
   const { t } = useTranslation();
-  // Only the iOS library has a trash, and only it has cloud-only photos.
-  const { supportsTrash } = useStores().review;
+  const { isApplePhotosLibrary } = useStores().review;
   return (
-    supportsTrash && (
+    isApplePhotosLibrary && (
       <IconNote
         icon="cloudOff"
         variant="caption"

@@ -15,7 +15,7 @@ import { useStyles } from './styles';
 export function CompareView({ group, members, index, onIndexChange, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { selection, review, toast } = useStores();
+  const { selection, toast } = useStores();
   const toggleMember = useToggleMember(group);
   // The upper photo stays the same when the selection changes.
   const [referenceIndex] = useState(() =>
@@ -37,7 +37,6 @@ export function CompareView({ group, members, index, onIndexChange, onClose }) {
       toast.show({ message: t('viewer.bothKept') });
     }
     playSelectionHaptic();
-    review.refresh();
   };
   const position = t('common.position', {
     position: members.indexOf(candidate) + 1,

@@ -27,10 +27,10 @@ export function panBy(zoom, change, paneSize) {
 export function scaleAt(zoom, factor, focalPoint, paneSize) {
   'worklet';
   const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
-  const growth = scale / zoom.scale - 1;
+  const scaleDelta = scale / zoom.scale - 1;
   const change = {
-    x: (zoom.x + paneSize.width / 2 - focalPoint.x) * growth,
-    y: (zoom.y + paneSize.height / 2 - focalPoint.y) * growth,
+    x: (zoom.x + paneSize.width / 2 - focalPoint.x) * scaleDelta,
+    y: (zoom.y + paneSize.height / 2 - focalPoint.y) * scaleDelta,
   };
   return panBy({ scale, x: zoom.x, y: zoom.y }, change, paneSize);
 }

@@ -15,7 +15,7 @@ import { useStores } from '@/store';
 import { createResetAction } from '@/utils/createResetAction';
 import { useAccessAction } from '../common/useAccessAction';
 
-const PROMISE_ICONS = {
+const FEATURE_ICONS = {
   'welcome.private': 'wifiOff',
   'welcome.readOnly': 'scanSearch',
   'welcome.approval': 'shieldCheck',
@@ -70,7 +70,7 @@ export const Welcome = observer(function Welcome({ navigation }) {
             highlight={t('welcome.titleHighlight')}
             end={t('welcome.titleEnd')}
           />
-          <FeatureList iconsByKey={PROMISE_ICONS} />
+          <FeatureList iconsByKey={FEATURE_ICONS} />
         </Column>
         <Spacer />
       </Column>

@@ -1,5 +1,10 @@
 import { formatBytes } from '@/utils/format';
 
+function getTextKey({ foundGroupCount, summary }) {
+  if (foundGroupCount === 0) return 'results.none';
+  return summary.hiddenGroupCount > 0 ? 'results.kept' : 'results.cleaned';
+}
+
 function getMainMessage({ scan, foundGroupCount, deletedBytes }, t) {
   if (foundGroupCount === 0) {
     const count = scan.filesScanned - scan.filesSkipped;
@@ -27,7 +32,7 @@ export function describeEmptyResults(header, t) {
     hiddenGroupCount > 0 &&
     t('results.hiddenNote', { count: hiddenGroupCount });
   return {
-    textKey: header.foundGroupCount > 0 ? 'results.cleaned' : 'results.none',
+    textKey: getTextKey(header),
     message: [getMainMessage(header, t), hiddenNote].filter(Boolean).join(' '),
   };
 }

@@ -5,7 +5,7 @@ import { playRefusalHaptic, playSelectionHaptic } from '@/utils/haptics';
 /** Returns the `onToggle` handler for the checkboxes of `group`. */
 export function useToggleMember(group) {
   const { t } = useTranslation();
-  const { selection, review, toast } = useStores();
+  const { selection, toast } = useStores();
   return member => {
     const refusal = selection.toggle(group, member.asset.id);
     if (refusal) {
@@ -14,8 +14,6 @@ export function useToggleMember(group) {
       return false;
     }
     playSelectionHaptic();
-    // The viewer can be open on top of Review.
-    review.refresh();
     return true;
   };
 }

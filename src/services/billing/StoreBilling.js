@@ -11,7 +11,7 @@ import {
 import { convertErrorToEvent } from './convertErrorToEvent';
 
 /** The non-consumable product, under the same id in both stores. */
-export const PREMIUM_PRODUCT_ID = 'app.keepone.premium';
+const PREMIUM_PRODUCT_ID = 'app.keepone.premium';
 
 function findPremiumPurchase(purchases) {
   return purchases.find(

@@ -42,6 +42,9 @@ module.exports = {
     await app.openReview();
     await app.scrollTo('Choose a copy to keep');
     await visit('review-blocked');
+    await app.tap('Choose a copy to keep');
+    await visit('group-blocked');
+    await app.openReview();
     await app.deleteFiles();
     await visit('outcome-mixed');
   },

@@ -41,6 +41,9 @@ module.exports = {
     await app.openResults({ premium: 'on' });
     await app.tap(/^Similar/, 'tab');
     await app.tap(/: 4 similar photos/);
+    await app.tap('Compare');
+    await visit('viewer-compare-burst');
+    await app.tap('Close');
     await visit('group-similar');
     await app.tap('Next group');
     await app.tap('View IMG_4871-edit.jpg');
