@@ -47,18 +47,17 @@ export function GroupActions({ group, nextGroup }) {
           onPress={keepAll}
         />
       </Column>
-      {nextGroup && (
+      {nextGroup ? (
         <TextButton
           trailingIcon="chevronRight"
           title={t('group.next')}
           onPress={() => showGroup(nextGroup)}
         />
-      )}
-      {/* Keeps "Keep all" from moving under a finger that is tapping "Next group". */}
-      {!nextGroup && (
+      ) : (
+        // Without this control, "Keep all" would take the position of "Next group".
         <TextButton
           trailingIcon="chevronRight"
-          title={t('group.allGroups')}
+          title={t('group.backToList')}
           onPress={navigation.goBack}
         />
       )}
